@@ -1,0 +1,11 @@
+import { fileURLToPath } from 'node:url';
+
+const fromBackend = (path: string): string =>
+  fileURLToPath(new URL(`../../${path}`, import.meta.url));
+
+/** What the server reads from its own installation. */
+export const paths = {
+  migrations: fromBackend('migrations'),
+  assets: fromBackend('assets'),
+  webApp: fromBackend('../frontend/dist'),
+};

@@ -1,0 +1,22 @@
+import { eq, type SQL } from 'drizzle-orm';
+import { all, bool, either } from '../core/database/json';
+import { isEmployee, isManager, type Subject } from '../core/viewer';
+import { memberOf } from '../projects/policy';
+import { expenses } from './tables';
+
+export const expenseVisible = (subject: Subject): SQL<boolean> =>
+  all(
+    isEmployee(subject),
+    either(
+      isManager(subject),
+      eq(expenses.created_by, subject.id),
+      memberOf(subject, expenses.project_id),
+    ),
+  );
+
+export const mayRecordExpenses = isEmployee;
+
+export const mayEditExpense = (subject: Subject): SQL<boolean> =>
+  either(isManager(subject), eq(expenses.created_by, subject.id));
+
+export const mayDecideExpense = (subject: Subject): SQL<boolean> => bool(isManager(subject));

@@ -1,0 +1,32 @@
+import type { Expense } from '@diwan/contract/expenses';
+import { sql, type SQL } from 'drizzle-orm';
+import { all, columns, json } from '../core/database/json';
+import type { Viewer } from '../core/viewer';
+import { decisionAbilities, decisionFields, isPending } from '../decisions/views';
+import { attachmentsOf } from '../files/views';
+import { ofProject, projectLabel } from '../projects/labels';
+import { asMoney, remaining } from '../projects/spending';
+import { person } from '../users/views';
+import { mayDecideExpense, mayEditExpense } from './policy';
+import { expenses } from './tables';
+
+export function expenseView(viewer: Viewer): SQL<Expense> {
+  const wouldLeave = ofProject(
+    viewer,
+    expenses.project_id,
+    asMoney(sql`${remaining} - ${expenses.amount}`),
+  );
+  return json({
+    ...columns(expenses, 'id', 'project_id', 'amount', 'category', 'vendor', 'spent_on', 'notes'),
+    ...columns(expenses, 'created_by', 'created_at', 'version'),
+    ...decisionFields(viewer, expenses),
+    project: projectLabel(viewer, expenses.project_id),
+    creator: person(viewer, expenses.created_by),
+    files: attachmentsOf('expense', expenses.id),
+    remaining_after: sql<string | null>`case when ${isPending(expenses)} then ${wouldLeave} end`,
+    can: json({
+      ...decisionAbilities(viewer, expenses, mayDecideExpense(viewer)),
+      edit: all(sql`${expenses.status} <> 'approved'`, mayEditExpense(viewer)),
+    }),
+  });
+}

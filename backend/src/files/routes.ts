@@ -1,0 +1,3 @@
+import type { Feature } from '../core/http/api';
+
+export const filesFeature: Feature = () => undefined;

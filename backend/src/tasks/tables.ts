@@ -1,0 +1,107 @@
+import type { TaskEvent } from '@diwan/contract/responses';
+import { priorities, taskStatuses } from '@diwan/contract/tasks';
+import { sql } from 'drizzle-orm';
+import {
+  bigint,
+  boolean,
+  check,
+  date,
+  index,
+  integer,
+  jsonb,
+  pgEnum,
+  pgTable,
+  primaryKey,
+  text,
+  uuid,
+} from 'drizzle-orm/pg-core';
+import { createdAt, instant, primaryId, searchKey, type IdColumn } from '../core/database/columns';
+import { projectId } from '../projects/tables';
+import { userId } from '../users/tables';
+
+export const priorityType = pgEnum('priority', priorities);
+export const taskStatusType = pgEnum('task_status', taskStatuses);
+
+/** Sorts after every real due date. */
+export const noDueDate = sql.raw(`date '9999-12-31'`);
+
+export const tasks = pgTable(
+  'tasks',
+  {
+    id: primaryId(),
+    project_id: projectId(),
+    title: text().notNull(),
+    search: searchKey('title'),
+    description: text().notNull().default(''),
+    priority: priorityType().notNull().default('normal'),
+    due_date: date(),
+    status: taskStatusType().notNull().default('open'),
+    client_visible: boolean().notNull().default(false),
+    version: integer().notNull().default(1),
+    created_by: userId().notNull(),
+    created_at: createdAt(),
+    closed_at: instant(),
+    // Two ascending keys give open tasks by due date and priority, and closed ones newest first.
+    sort_day: date().generatedAlwaysAs(
+      sql`coalesce(case when closed_at is null then due_date end, ${noDueDate})`,
+    ),
+    sort_rank: bigint({ mode: 'number' }).generatedAlwaysAs(
+      sql`coalesce(extract(epoch from timestamptz 'epoch' - closed_at) * 1000, case priority when 'high' then 0 when 'normal' then 1 else 2 end)`,
+    ),
+  },
+  (table) => [
+    index('tasks_in_order').on(
+      table.status,
+      table.sort_day,
+      table.sort_rank,
+      table.created_at,
+      table.id,
+    ),
+    index('tasks_by_project').on(
+      table.project_id,
+      table.status,
+      table.sort_day,
+      table.client_visible,
+    ),
+    index('tasks_by_text').using('gin', table.search.op('gin_trgm_ops')),
+    check('tasks_closed_with_time', sql`(status = 'closed') = (closed_at is not null)`),
+    check('tasks_shared_in_project', sql`project_id is not null or not client_visible`),
+  ],
+);
+
+const taskId = (): IdColumn => uuid().references(() => tasks.id);
+
+export const taskAssignees = pgTable(
+  'task_assignees',
+  {
+    task_id: taskId().notNull(),
+    user_id: userId().notNull(),
+    // Triggers copy these two from the task, so that a person's open tasks are one index range.
+    open: boolean().notNull().default(true),
+    due_date: date(),
+  },
+  (table) => [
+    primaryKey({ columns: [table.task_id, table.user_id] }),
+    index('task_assignees_by_user').on(table.user_id, table.open, table.due_date, table.task_id),
+  ],
+);
+
+/** Kept by a trigger, so that the busiest people are found without counting every task. */
+export const workloads = pgTable('workloads', {
+  user_id: userId().primaryKey(),
+  open_tasks: integer().notNull(),
+});
+
+export const taskResponses = pgTable(
+  'task_responses',
+  {
+    id: primaryId(),
+    task_id: taskId().notNull(),
+    author_id: userId().notNull(),
+    body: text().notNull().default(''),
+    /** Null for a reply. */
+    event: jsonb().$type<TaskEvent>(),
+    created_at: createdAt(),
+  },
+  (table) => [index('task_responses_by_task').on(table.task_id, table.created_at, table.id)],
+);

@@ -1,0 +1,38 @@
+import type { Task, TaskFilters } from '@diwan/contract/tasks';
+import { eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { all, bool, columns, count, json } from '../core/database/json';
+import type { Listing } from '../core/database/paging';
+import type { Viewer } from '../core/viewer';
+import { projectLabel } from '../projects/labels';
+import { people } from '../users/views';
+import { taskFilter } from './filters';
+import { mayCloseTask, mayEditTask, taskVisible } from './policy';
+import { taskAssignees, taskResponses, tasks } from './tables';
+
+export const taskView = (viewer: Viewer): SQL<Task> =>
+  json({
+    ...columns(tasks, 'id', 'project_id', 'title', 'description', 'priority', 'due_date', 'status'),
+    ...columns(tasks, 'client_visible', 'created_by', 'created_at', 'closed_at', 'version'),
+    project: projectLabel(viewer, tasks.project_id),
+    assignees: people(viewer, taskAssignees, eq(taskAssignees.task_id, tasks.id)),
+    reply_count: count(
+      taskResponses,
+      all(eq(taskResponses.task_id, tasks.id), isNull(taskResponses.event)),
+    ),
+    can: json({
+      edit: mayEditTask(viewer),
+      close: all(sql`${tasks.status} = 'open'`, mayCloseTask(viewer)),
+      reopen: all(sql`${tasks.status} = 'closed'`, mayCloseTask(viewer)),
+      reply: bool(true),
+    }),
+  });
+
+export function taskListing(viewer: Viewer, filters: TaskFilters): Listing<Task> {
+  const urgency = [tasks.sort_day, tasks.sort_rank, tasks.created_at, tasks.id];
+  return {
+    select: taskView(viewer),
+    from: tasks,
+    where: all(taskVisible(viewer), taskFilter(viewer, filters)),
+    order: { by: filters.status ? urgency : [tasks.status, ...urgency] },
+  };
+}

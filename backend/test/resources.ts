@@ -1,0 +1,29 @@
+import { randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import pg from 'pg';
+
+export async function freePort() {
+  const probe = createServer().listen(0, '127.0.0.1');
+  await once(probe, 'listening');
+  const { port } = probe.address();
+  await once(probe.close(), 'close');
+  return port;
+}
+
+async function administer(serverUrl, statement) {
+  const client = new pg.Client(serverUrl);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** A new database on the server that `TEST_DATABASE_URL` names, or else PGlite in memory. */
+export async function scratchDatabase(serverUrl = process.env.TEST_DATABASE_URL) {
+  if (!serverUrl) return { url: 'memory://', drop: async () => {} };
+  const name = `diwan_${randomUUID().replaceAll('-', '')}`;
+  await administer(serverUrl, `create database ${name}`);
+  return {
+    url: Object.assign(new URL(serverUrl), { pathname: name }).href,
+    drop: () => administer(serverUrl, `drop database ${name} with (force)`),
+  };
+}
