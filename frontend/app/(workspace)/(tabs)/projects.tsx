@@ -1,0 +1,7 @@
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/kit/Screen';
+import { t } from '@/locales';
+
+export default function ProjectsScreen(): ReactElement {
+  return <Screen tab title={t('common.tabs.projects')} />;
+}

@@ -1,0 +1,1 @@
+export { InvitationForm as default } from '@/components/users/UserForms';

@@ -1,0 +1,45 @@
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { direction } from '@/device/direction';
+import type { ColorRole } from '@/theme/palette';
+import { usePalette } from '@/theme/usePalette';
+
+export interface IconProps {
+  /** Import it from `lucide-react-native/icons/<name>`; the package's index weighs megabytes. */
+  icon: LucideIcon;
+  size?: number;
+  color?: ColorRole;
+  /** It points along the writing, as an arrow does, and so flips in Arabic. */
+  directional?: boolean;
+  /** For an icon that says something which no text beside it does. */
+  label?: string;
+}
+
+const flipped = { transform: [{ scaleX: -1 }] };
+
+export function Icon({
+  icon: Glyph,
+  size = 20,
+  color = 'onSurfaceVariant',
+  directional,
+  label,
+}: IconProps): ReactElement {
+  const meaning = label
+    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
+    : { 'aria-hidden': true };
+  return (
+    <View {...meaning} style={directional && direction === 'rtl' ? flipped : undefined}>
+      <Glyph size={size} color={usePalette()[color]} />
+    </View>
+  );
+}
+
+/** The 40-wide disc that leads a row. */
+export function Disc({ icon, color = 'primary' }: Pick<IconProps, 'icon' | 'color'>): ReactElement {
+  return (
+    <View className="size-10 items-center justify-center rounded-full bg-surface-container-highest">
+      <Icon icon={icon} color={color} />
+    </View>
+  );
+}

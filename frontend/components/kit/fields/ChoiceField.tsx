@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { ChoiceChips, type Choice } from '../Chip';
+import { Text } from '../Text';
+import { FieldFrame, type FieldProps } from './field';
+
+type ChoiceFieldProps<Values extends FieldValues> = FieldProps<Values> & {
+  choices: Choice<unknown>[];
+};
+
+export function ChoiceField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+  choices,
+}: ChoiceFieldProps<Values>): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <FieldFrame error={fieldState.error?.message} hint={hint}>
+      <Text variant="note" color="onSurfaceVariant" className="px-1">
+        {label}
+      </Text>
+      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+        <ChoiceChips choices={choices} value={field.value} onChange={field.onChange} />
+      </View>
+    </FieldFrame>
+  );
+}

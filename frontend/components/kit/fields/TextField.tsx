@@ -1,0 +1,60 @@
+import { directionOf } from '@diwan/contract/wording';
+import type { ReactElement } from 'react';
+import { useController, type FieldValues } from 'react-hook-form';
+import { TextInput, type TextInputProps } from 'react-native-paper';
+import { direction } from '@/device/direction';
+import { t } from '@/locales';
+import { usePalette } from '@/theme/usePalette';
+import { inputScript } from '../Text';
+import { FieldFrame, type FieldProps } from './field';
+
+const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
+
+const kinds = {
+  line: {},
+  paragraphs: { multiline: true, numberOfLines: 4 },
+  email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
+  code: { ...verbatim, inputMode: 'numeric', autoComplete: 'one-time-code' },
+  amount: { ...verbatim, inputMode: 'decimal', placeholder: '0.000' },
+} satisfies Record<string, TextInputProps>;
+
+interface TextFieldProps<Values extends FieldValues>
+  extends FieldProps<Values>, Pick<TextInputProps, 'autoFocus' | 'onSubmitEditing' | 'inputMode'> {
+  kind?: keyof typeof kinds;
+  /** Shows a counter. Longer text is refused on saving, never cut short. */
+  limit?: number;
+}
+
+export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {
+  const { control, name, label, hint, kind = 'line', limit, ...input } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    fieldState: { error },
+  } = useController({ control, name });
+  const typed = String(value ?? '');
+  const prose = kind === 'line' || kind === 'paragraphs';
+  const script = prose ? (directionOf(typed) ?? direction) : 'ltr';
+  return (
+    <FieldFrame
+      error={error?.message}
+      hint={hint}
+      counter={limit === undefined ? undefined : `${typed.length}/${limit}`}
+    >
+      <TextInput
+        {...kinds[kind]}
+        {...input}
+        ref={ref}
+        mode="outlined"
+        label={kind === 'amount' ? `${label} (${t('common.currency')})` : label}
+        aria-label={label}
+        aria-invalid={error !== undefined}
+        error={error !== undefined}
+        value={typed}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        style={{ backgroundColor: usePalette().surfaceContainerHigh, lineHeight: 26 }}
+        contentStyle={[inputScript(script), kind === 'paragraphs' && { minHeight: 104 }]}
+      />
+    </FieldFrame>
+  );
+}

@@ -1,0 +1,74 @@
+import { clsx } from 'clsx';
+import type { LucideIcon } from 'lucide-react-native';
+import type { PropsWithChildren, ReactElement } from 'react';
+import type { Control, FieldPath, FieldValues } from 'react-hook-form';
+import { View } from 'react-native';
+import { Icon } from '../Icon';
+import { Text } from '../Text';
+
+export interface FieldProps<Values extends FieldValues> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+  label: string;
+  /** Shown below while there is no error. */
+  hint?: string;
+}
+
+interface FieldFrameProps extends PropsWithChildren {
+  error?: string;
+  hint?: string;
+  counter?: string;
+}
+
+/** A field with its error or hint, and its counter, below it. */
+export function FieldFrame({ error, hint, counter, children }: FieldFrameProps): ReactElement {
+  return (
+    <View>
+      {children}
+      {(error ?? hint ?? counter) !== undefined && (
+        <View className="flex-row gap-3 px-1 pt-1">
+          <Text
+            variant="note"
+            role={error ? 'alert' : undefined}
+            aria-live="polite"
+            color={error ? 'error' : 'onSurfaceVariant'}
+            className="flex-1"
+          >
+            {error ?? hint}
+          </Text>
+          <Text variant="note" color="onSurfaceVariant">
+            {counter}
+          </Text>
+        </View>
+      )}
+    </View>
+  );
+}
+
+interface FieldFaceProps {
+  label: string;
+  value?: string;
+  icon?: LucideIcon;
+  invalid?: boolean;
+}
+
+/** Looks like an outlined text field, for a value that is picked. Without an icon, its end stays free. */
+export function FieldFace({ label, value, icon, invalid }: FieldFaceProps): ReactElement {
+  const labelColor = invalid ? 'error' : 'onSurfaceVariant';
+  return (
+    <View
+      className={clsx(
+        'min-h-14 flex-row items-center gap-2 rounded-control bg-surface-container-high px-4 py-1',
+        invalid ? 'border-2 border-error' : 'border border-outline',
+      )}
+    >
+      <View className="flex-1">
+        <Text variant={value ? 'caption' : 'body'} color={labelColor}>
+          {label}
+        </Text>
+        {value ? <Text numberOfLines={2}>{value}</Text> : null}
+      </View>
+      <View className="w-5">{icon && <Icon icon={icon} />}</View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export { Storage as localData } from 'expo-sqlite/kv-store';

@@ -1,0 +1,1 @@
+export { default as secrets } from '@react-native-async-storage/async-storage';

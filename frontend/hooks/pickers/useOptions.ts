@@ -1,0 +1,33 @@
+import { useMemo } from 'react';
+import type { Option, OptionSource } from '@/components/kit/OptionList';
+import { usePeople, type PeopleFilters } from '@/data/people';
+import { useProject, useProjects } from '@/data/projects';
+import { useSearch } from '@/hooks/shell/useSearch';
+import { t } from '@/locales';
+
+export type { PeopleFilters };
+
+export function useProjectOptions(): OptionSource {
+  const [q, onSearch] = useSearch();
+  const list = useProjects({ q });
+  return { onSearch, list };
+}
+
+/** A project of which only the id is at hand, as from a link or a filter. */
+export const useProjectOption = (id: string | null | undefined): Option | undefined =>
+  useProject(id).data;
+
+export function usePeopleOptions(filters: PeopleFilters): OptionSource {
+  const [q, onSearch] = useSearch();
+  const list = usePeople({ ...filters, q });
+  const data = useMemo(
+    () =>
+      list.data?.map(({ id, name, role }) => ({
+        id,
+        name,
+        note: role && t(`common.roles.${role}`),
+      })),
+    [list.data],
+  );
+  return { onSearch, list: { ...list, data } };
+}

@@ -1,0 +1,36 @@
+import { userChanges, type User, type UserChanges } from '@diwan/contract/users';
+import { useLocalSearchParams } from 'expo-router';
+import type { Loadable } from '@/components/kit/loadable';
+import { usePerson, useUpdatePerson } from '@/data/people';
+import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
+import { t } from '@/locales';
+import { ask } from '@/stores/questions';
+
+export const useEditedUser = (): Loadable<User> =>
+  usePerson(useLocalSearchParams<{ id: string }>().id);
+
+const confirmDeactivation = (name: string): Promise<boolean> =>
+  ask({
+    title: t('users.deactivateTitle', { name }),
+    message: t('users.activeHint'),
+    confirmLabel: t('users.deactivate'),
+    destructive: true,
+  });
+
+export function useUserEditor({
+  id,
+  name,
+  role,
+  active,
+}: User): RecordForm<UserChanges, UserChanges> {
+  const update = useUpdatePerson(id);
+  return useRecordForm({
+    schema: userChanges,
+    defaults: { name, role, active },
+    async save(changes) {
+      if (active && changes.active === false && !(await confirmDeactivation(name)))
+        return undefined;
+      return update.mutateAsync(changes);
+    },
+  });
+}

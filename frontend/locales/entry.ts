@@ -1,0 +1,36 @@
+import { bilingual } from './bilingual';
+
+export const entry = bilingual(
+  {
+    tagline: 'Your agency’s work, in one place',
+    title: 'Sign in',
+    email: 'Email',
+    sendCode: 'Send me a code',
+    demo: 'Or try a demo account',
+    demoNote: 'The demo’s people and records are fictional. Every code is {{code}}.',
+    codeTitle: 'Enter your code',
+    codeSent: 'If {{email}} is invited, a six-digit code is on its way there.',
+    code: 'Code',
+    verify: 'Sign in',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+    changeEmail: 'Use another address',
+    otherLanguage: 'العربية',
+  },
+  {
+    tagline: 'أعمال وكالتك في مكان واحد',
+    title: 'تسجيل الدخول',
+    email: 'البريد الإلكتروني',
+    sendCode: 'أرسل لي الرمز',
+    demo: 'أو جرّب حسابًا تجريبيًا',
+    demoNote: 'الأشخاص والسجلات في النسخة التجريبية وهمية. الرمز دائمًا {{code}}.',
+    codeTitle: 'أدخل الرمز',
+    codeSent: 'إذا كان {{email}} مدعوًا فسيصله رمز من ستة أرقام.',
+    code: 'الرمز',
+    verify: 'دخول',
+    resend: 'إرسال رمز جديد',
+    resent: 'أُرسل رمز جديد',
+    changeEmail: 'استخدام بريد آخر',
+    otherLanguage: 'English',
+  },
+);
