@@ -9,6 +9,12 @@ export type DecisionStatus = z.infer<typeof decisionStatus>;
 export const verdicts = ['approve', 'reject', 'reset'] as const;
 export type Verdict = (typeof verdicts)[number];
 
+export const statusAfter = {
+  approve: 'approved',
+  reject: 'rejected',
+  reset: 'pending',
+} as const satisfies Record<Verdict, DecisionStatus>;
+
 /** What expenses and meeting items both keep about their decision. */
 export const decision = z.object({
   status: decisionStatus,

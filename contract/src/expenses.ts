@@ -49,11 +49,10 @@ const expenseQuery = pageQuery.extend({
 });
 export type ExpenseQuery = z.output<typeof expenseQuery>;
 
-const deciding = {
-  method: 'POST',
-  body: decisionInput.extend({ version: version.optional() }),
-  response: expense,
-} as const;
+const expenseDecision = decisionInput.extend({ version: version.optional() });
+export type ExpenseDecision = z.output<typeof expenseDecision>;
+
+const deciding = { method: 'POST', body: expenseDecision, response: expense } as const;
 
 export const expenseRoutes = {
   list: {

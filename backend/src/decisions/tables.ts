@@ -13,4 +13,11 @@ export const decisionColumns = {
   reason: text(),
 };
 
+export const noDecision = {
+  status: 'pending',
+  decided_by: null,
+  decided_at: null,
+  reason: null,
+} as const;
+
 export const undecided = sql`status = 'pending'`;

@@ -1,13 +1,14 @@
-import type { Expense } from '@diwan/contract/expenses';
-import { sql, type SQL } from 'drizzle-orm';
-import { all, columns, json } from '../core/database/json';
+import type { Expense, ExpenseQuery } from '@diwan/contract/expenses';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { all, columns, json, when } from '../core/database/json';
+import type { Listing } from '../core/database/paging';
 import type { Viewer } from '../core/viewer';
 import { decisionAbilities, decisionFields, isPending } from '../decisions/views';
 import { attachmentsOf } from '../files/views';
 import { ofProject, projectLabel } from '../projects/labels';
 import { asMoney, remaining } from '../projects/spending';
 import { person } from '../users/views';
-import { mayDecideExpense, mayEditExpense } from './policy';
+import { expenseVisible, mayDecideExpense, mayEditExpense } from './policy';
 import { expenses } from './tables';
 
 export function expenseView(viewer: Viewer): SQL<Expense> {
@@ -30,3 +31,14 @@ export function expenseView(viewer: Viewer): SQL<Expense> {
     }),
   });
 }
+
+export const expenseListing = (viewer: Viewer, query: ExpenseQuery): Listing<Expense> => ({
+  select: expenseView(viewer),
+  from: expenses,
+  where: all(
+    expenseVisible(viewer),
+    when(query.status, (status) => eq(expenses.status, status)),
+    when(query.project_id, (id) => eq(expenses.project_id, id)),
+  ),
+  order: { by: [expenses.spent_on, expenses.created_at, expenses.id], descending: true },
+});
