@@ -4,7 +4,7 @@ import { eq, sql, type Column, type SQL, type Table } from 'drizzle-orm';
 import { assetVisible } from '../assets/policy';
 import { assets } from '../assets/tables';
 import type { Database } from '../core/database/database';
-import { all, among, exists, literal, many, when } from '../core/database/json';
+import { all, among, literal, many, one, when } from '../core/database/json';
 import type { Subject } from '../core/viewer';
 import { expenseVisible } from '../expenses/policy';
 import { expenses } from '../expenses/tables';
@@ -40,7 +40,8 @@ export function recordVisible(
   id: Column | string,
 ): SQL<boolean> {
   const [table, visible] = rules[kind];
-  return exists(table, all(eq(table.id, id), visible(subject)));
+  // Written as a value, it is always one lookup; EXISTS may gather every visible record first.
+  return sql`(${one(visible(subject), table, eq(table.id, id))} is true)`;
 }
 
 /** Each record's own rule turned round: whether the active person in row `reader` sees it. */

@@ -5,6 +5,7 @@ import { eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { all, columns, count, json, many } from '../core/database/json';
 import { keyedItems, toPage } from '../core/database/paging';
+import { perRole } from '../core/database/per-role';
 import { isManager, type Viewer } from '../core/viewer';
 import { projectVisible, seesMoney } from '../projects/policy';
 import { asMoney, spent } from '../projects/spending';
@@ -62,22 +63,24 @@ function team(viewer: Viewer, today: string): SQL<NonNullable<Dashboard['team']>
 }
 
 /** One statement, so that every count and list comes from the same moment. */
-export async function readDashboard({ db, viewer }: Context, today: string): Promise<Dashboard> {
+const everything = perRole((viewer, today) => {
   const myTasks = taskListing(viewer, mine);
-  const found = await db.read(
-    json({
-      groups: groupCounts(viewer, myTasks.where, today),
-      activeProjects: count(
-        projects,
-        all(sql`${projects.status} = 'active'`, projectVisible(viewer)),
-      ),
-      awaiting: approvalCount(viewer),
-      tasks: keyedItems(myTasks, firstTasks),
-      approvals: keyedItems(approvalListing(viewer, firstApprovals), firstApprovals),
-      budgets: topBudgets(viewer),
-      team: isManager(viewer) ? team(viewer, today) : undefined,
-    }),
-  );
+  return json({
+    groups: groupCounts(viewer, myTasks.where, today),
+    activeProjects: count(
+      projects,
+      all(sql`${projects.status} = 'active'`, projectVisible(viewer)),
+    ),
+    awaiting: approvalCount(viewer),
+    tasks: keyedItems(myTasks, firstTasks),
+    approvals: keyedItems(approvalListing(viewer, firstApprovals), firstApprovals),
+    budgets: topBudgets(viewer),
+    team: isManager(viewer) ? team(viewer, today) : undefined,
+  });
+});
+
+export async function readDashboard({ db, viewer }: Context, today: string): Promise<Dashboard> {
+  const found = await db.read(everything(viewer, today));
   const taskPage = toPage(found.tasks, firstTasks.limit);
   return {
     counts: {

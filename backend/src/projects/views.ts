@@ -1,7 +1,7 @@
 import type { Project } from '@diwan/contract/projects';
 import { eq, type SQL } from 'drizzle-orm';
 import { all, bool, columns, count, json } from '../core/database/json';
-import type { Viewer } from '../core/viewer';
+import { perRole } from '../core/database/per-role';
 import { mayRecordExpenses } from '../expenses/policy';
 import { mayUploadFiles } from '../files/policy';
 import { mayOrganizeMeetings } from '../meetings/policy';
@@ -14,7 +14,7 @@ import { mayManageProjects, seesMoney } from './policy';
 import { asMoney, pendingSpend, remaining, spent } from './spending';
 import { projectMembers, projects } from './tables';
 
-export function projectView(viewer: Viewer, today: string): SQL<Project> {
+export const projectView = perRole((viewer, today): SQL<Project> => {
   const countTasks = (filter: SQL): SQL<number> =>
     count(tasks, all(eq(tasks.project_id, projects.id), visibleInOwnProject(viewer), filter));
 
@@ -43,4 +43,4 @@ export function projectView(viewer: Viewer, today: string): SQL<Project> {
       add_file: bool(mayUploadFiles(viewer)),
     }),
   });
-}
+});

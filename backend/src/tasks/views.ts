@@ -2,6 +2,7 @@ import type { Task, TaskFilters } from '@diwan/contract/tasks';
 import { eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { all, bool, columns, count, json } from '../core/database/json';
 import type { Listing } from '../core/database/paging';
+import { perRole } from '../core/database/per-role';
 import type { Viewer } from '../core/viewer';
 import { projectLabel } from '../projects/labels';
 import { people } from '../users/views';
@@ -9,7 +10,7 @@ import { taskFilter } from './filters';
 import { mayCloseTask, mayEditTask, taskVisible } from './policy';
 import { taskAssignees, taskResponses, tasks } from './tables';
 
-export const taskView = (viewer: Viewer): SQL<Task> =>
+export const taskView = perRole((viewer): SQL<Task> =>
   json({
     ...columns(tasks, 'id', 'project_id', 'title', 'description', 'priority', 'due_date', 'status'),
     ...columns(tasks, 'client_visible', 'created_by', 'created_at', 'closed_at', 'version'),
@@ -25,7 +26,8 @@ export const taskView = (viewer: Viewer): SQL<Task> =>
       reopen: all(sql`${tasks.status} = 'closed'`, mayCloseTask(viewer)),
       reply: bool(true),
     }),
-  });
+  }),
+);
 
 export function taskListing(viewer: Viewer, filters: TaskFilters): Listing<Task> {
   const urgency = [tasks.sort_day, tasks.sort_rank, tasks.created_at, tasks.id];

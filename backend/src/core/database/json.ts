@@ -71,8 +71,11 @@ export const when = <Value>(
 export const among = (column: Column | SQL, ids: string[]): SQL<boolean> =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
+/** A trigram index helps only with three letters in a row, and is slower than none without. */
 export const matches = (searchKey: Column, words: string): SQL<boolean> =>
-  sql`${searchKey} like search_pattern(${words})`;
+  /[\p{L}\p{N}]{3}/u.test(words)
+    ? sql`${searchKey} like search_pattern(${words})`
+    : sql`strpos(${searchKey}, (select search_key(${words}))) > 0`;
 
 export const exists = (from: Source, where: SQL): SQL<boolean> =>
   sql`exists (select from ${from} where ${where})`;

@@ -46,6 +46,12 @@ function schemaOf(route: Route): object {
   };
 }
 
+/** Parsing drops any field that the contract does not name, so nothing can leak by accident. */
+function serializerFor({ schema }: { schema: unknown }): (answer: unknown) => string {
+  const compiled = z.compile(schema as z.ZodType);
+  return (answer) => JSON.stringify(compiled.parse(answer));
+}
+
 export function createApi(
   app: FastifyInstance,
   services: Services,
@@ -65,6 +71,7 @@ export function createApi(
         method: route.method,
         url: route.path,
         schema: schemaOf(route),
+        serializerCompiler: serializerFor,
         config: { ...options.config, contract: route },
         onRequest: route.open ? [] : [signIn],
         handler(request, reply) {
