@@ -19,6 +19,8 @@ export const account = z.object({
   locale: z.enum(locales),
   theme: z.enum(themes),
   muted_types: z.array(alertType),
+  /** The types that can reach this person at all. */
+  alert_types: z.array(alertType),
   can: abilities(
     'manage_users',
     'create_project',

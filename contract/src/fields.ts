@@ -26,7 +26,7 @@ export const text = (most: number): z.ZodString =>
 
 export const longText = text(limits.longText);
 
-const hasInk = (value: string): boolean => withoutInvisibles(value) !== '';
+export const hasInk = (value: string): boolean => withoutInvisibles(value) !== '';
 
 export const requiredLongText = longText.refine(hasInk, problem(required));
 

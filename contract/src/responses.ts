@@ -1,5 +1,5 @@
 import * as z from 'zod';
-import { id, longText } from './fields';
+import { hasInk, id, longText } from './fields';
 import { fileIds, storedFile } from './files';
 import { person } from './mentions';
 import { pageOf, pageQuery } from './paging';
@@ -29,7 +29,7 @@ export type TaskResponse = z.infer<typeof taskResponse>;
 
 export const newReply = z
   .object({ id: id.optional(), body: longText.optional(), file_ids: fileIds.optional() })
-  .refine((reply) => Boolean(reply.body) || Boolean(reply.file_ids?.length), {
+  .refine((reply) => hasInk(reply.body ?? '') || Boolean(reply.file_ids?.length), {
     path: ['body'],
     ...problem({ en: 'Write a reply or attach a file.', ar: 'اكتب ردًا أو أرفق ملفًا.' }),
   });

@@ -13,8 +13,8 @@ import { probeServer } from './reachability';
 const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
 
-/** `ready` comes after each connection, when events may have been missed. */
-export const liveEvents = new EventEmitter<{ alert: [Notification]; ready: [] }>();
+/** Events may be missed from `lost` until the next `ready`. */
+export const liveEvents = new EventEmitter<{ alert: [Notification]; ready: []; lost: [] }>();
 
 function handle(client: QueryClient, event: LiveEvent): void {
   if (event.type === 'changed') return noteChange(client, event.kind);
@@ -40,6 +40,7 @@ export function connectLive(client: QueryClient, token: string): () => void {
 
   function connect(): void {
     disconnect();
+    liveEvents.emit('lost');
     const opened = (socket = new WebSocket(serverUrl.replace(/^http/, 'ws') + eventsPath));
     opened.onopen = () => opened.send(JSON.stringify({ token }));
     opened.onmessage = ({ data }: MessageEvent<string>) => {
@@ -51,6 +52,7 @@ export function connectLive(client: QueryClient, token: string): () => void {
         if (currentSession()?.token === token) void dropSession(isCacheKey);
         return;
       }
+      liveEvents.emit('lost');
       probeServer();
       retry = setTimeout(connect, wait * (1 + Math.random()));
       wait = Math.min(wait * 2, LAST_RETRY_MS);

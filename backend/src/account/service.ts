@@ -9,6 +9,7 @@ import type { Subject } from '../core/viewer';
 import { mayRecordExpenses } from '../expenses/policy';
 import { mayUploadFiles } from '../files/policy';
 import { mayOrganizeMeetings } from '../meetings/policy';
+import { alertTypesOf } from '../notifications/policy';
 import { mayCreatePaymentLinks, seesPaymentLinks } from '../payments/policy';
 import { mayManageProjects } from '../projects/policy';
 import { mayCreateTasks } from '../tasks/policy';
@@ -35,7 +36,7 @@ export async function readAccount({ db }: Services, id: string): Promise<Account
     columns(users, 'id', 'email', 'name', 'role', 'active', 'locale', 'theme', 'muted_types'),
   );
   const account = await readRecord(db, { select, from: users, visible: bool(true), id });
-  return { ...account, can: abilitiesOf(account) };
+  return { ...account, alert_types: alertTypesOf(account), can: abilitiesOf(account) };
 }
 
 export const signIn = async (services: Services, userId: string): Promise<Session> => ({
