@@ -1,0 +1,50 @@
+import type { StoredFile } from '@diwan/contract/files';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Row } from '@/components/kit/Row';
+import { Tap } from '@/components/kit/Tap';
+import { Text } from '@/components/kit/Text';
+import { useOpenFile } from '@/hooks/files/useFileAccess';
+import { t } from '@/locales';
+import { dotted, shortDate } from '@/locales/format';
+import { sizeLabel } from './looks';
+import { Thumbnail } from './Thumbnail';
+
+export const FileRow = memo(function FileRow({ file }: { file: StoredFile }): ReactElement {
+  const open = useOpenFile();
+  return (
+    <Row
+      leading={<Thumbnail file={file} className="size-10 rounded-control" />}
+      title={file.name}
+      note={dotted(
+        t(`files.owners.${file.owner_type}`),
+        sizeLabel(file.size_bytes),
+        shortDate(file.created_at),
+      )}
+      onPress={() => open(file)}
+    />
+  );
+});
+
+/** Half a row of the grid. */
+export const FileCard = memo(function FileCard({ file }: { file: StoredFile }): ReactElement {
+  const open = useOpenFile();
+  return (
+    <View className="w-1/2 p-1">
+      <Tap
+        onPress={() => open(file)}
+        className="grow overflow-hidden rounded-row bg-surface-container"
+      >
+        <Thumbnail file={file} iconSize={36} className="aspect-[4/3] w-full" />
+        <View className="px-3 py-2">
+          <Text variant="noteStrong" numberOfLines={2}>
+            {file.name}
+          </Text>
+          <Text variant="note" color="onSurfaceVariant" numberOfLines={1}>
+            {dotted(sizeLabel(file.size_bytes), shortDate(file.created_at))}
+          </Text>
+        </View>
+      </Tap>
+    </View>
+  );
+});
