@@ -1,7 +1,44 @@
-import type { ReactElement } from 'react';
+import FolderKanban from 'lucide-react-native/icons/folder-kanban';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { AddButton } from '@/components/kit/AddButton';
+import { IconButton } from '@/components/kit/Button';
+import { ChipBar, ChoiceChips } from '@/components/kit/Chip';
+import { RecordList } from '@/components/kit/RecordList';
 import { Screen } from '@/components/kit/Screen';
+import { SearchBox } from '@/components/kit/SearchBox';
+import { ProjectCard } from '@/components/projects/ProjectCard';
+import { statusChoices } from '@/components/projects/status';
+import { useProjectList } from '@/hooks/projects/useProjectList';
 import { t } from '@/locales';
 
 export default function ProjectsScreen(): ReactElement {
-  return <Screen tab title={t('common.tabs.projects')} />;
+  const { list, status, onStatus, onSearch, create, empty } = useProjectList();
+  const [searching, setSearching] = useState(false);
+  const searchButton = !searching && (
+    <IconButton
+      icon={Search}
+      color="onSurface"
+      label={t('common.search')}
+      onPress={() => setSearching(true)}
+    />
+  );
+  return (
+    <Screen tab title={t('common.tabs.projects')} actions={searchButton}>
+      {searching && <SearchBox onSearch={onSearch} onClose={() => setSearching(false)} />}
+      <ChipBar>
+        <ChoiceChips
+          choices={[{ value: undefined, label: t('common.all') }, ...statusChoices()]}
+          value={status}
+          onChange={onStatus}
+        />
+      </ChipBar>
+      <RecordList
+        list={list}
+        renderItem={(project) => <ProjectCard project={project} />}
+        empty={{ icon: FolderKanban, ...empty }}
+      />
+      {create && <AddButton {...create} />}
+    </Screen>
+  );
 }

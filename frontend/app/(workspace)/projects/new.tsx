@@ -1,0 +1,1 @@
+export { NewProjectForm as default } from '@/components/projects/ProjectForms';

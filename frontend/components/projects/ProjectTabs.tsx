@@ -1,0 +1,54 @@
+import type { Project } from '@diwan/contract/projects';
+import { clsx } from 'clsx';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { TabView } from 'react-native-tab-view';
+import { TabStrip } from '@/components/kit/TabStrip';
+import { direction } from '@/device/direction';
+import { useAccount } from '@/hooks/shell/useAccount';
+import { t } from '@/locales';
+import { Overview, type TaskShelf } from './Overview';
+import { ProjectTasks } from './ProjectTasks';
+
+const allTabs = ['overview', 'tasks'] as const;
+type Tab = (typeof allTabs)[number];
+
+export function ProjectTabs({ project }: { project: Project }): ReactElement {
+  const { can } = useAccount();
+  const tabs = allTabs.filter((each) => String(each) !== 'expenses' || can.see_expenses);
+  const [chosen, choose] = useState<Tab>('overview');
+  const [shelf, setShelf] = useState<TaskShelf>('open');
+  const tab = tabs.includes(chosen) ? chosen : 'overview';
+
+  function showTasks(which: TaskShelf): void {
+    setShelf(which);
+    choose('tasks');
+  }
+
+  const scenes: Record<Tab, ReactElement> = {
+    overview: <Overview project={project} onTasks={showTasks} />,
+    tasks: <ProjectTasks project={project} shelf={shelf} onShelf={setShelf} />,
+  };
+
+  return (
+    <TabView
+      lazy
+      direction={direction}
+      navigationState={{ index: tabs.indexOf(tab), routes: tabs.map((key) => ({ key })) }}
+      onIndexChange={(index) => choose(tabs[index] ?? 'overview')}
+      renderTabBar={() => (
+        <TabStrip
+          tabs={tabs.map((value) => ({ value, label: t(`projects.tabs.${value}`) }))}
+          value={tab}
+          onChange={choose}
+        />
+      )}
+      renderScene={({ route }) => (
+        // A browser's Tab key would otherwise reach the pages that are out of sight.
+        <View className={clsx('flex-1', route.key !== tab && 'web:invisible')}>
+          {scenes[route.key]}
+        </View>
+      )}
+    />
+  );
+}

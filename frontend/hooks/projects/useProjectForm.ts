@@ -1,0 +1,70 @@
+import type { Person } from '@diwan/contract/mentions';
+import type { Project } from '@diwan/contract/projects';
+import { router } from 'expo-router';
+import { useState } from 'react';
+import { CallError, failedWith, requireOnline } from '@/data/http';
+import { loadProject, useCreateProject, useUpdateProject } from '@/data/projects';
+import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
+import { useAccount } from '@/hooks/shell/useAccount';
+import { t } from '@/locales';
+import { confirmMembers, confirmStatus } from './confirmations';
+import { carriedOver, changesTo, projectForm, valuesOf, type ProjectValues } from './form-values';
+
+export interface ProjectForm extends RecordForm<ProjectValues, ProjectValues> {
+  /** The people that the form starts with. */
+  known: Person[];
+}
+
+export function useNewProjectForm(): ProjectForm {
+  const me = useAccount();
+  const create = useCreateProject();
+  const blank: ProjectValues = {
+    name: '',
+    budget: '',
+    status: 'active',
+    start_date: null,
+    end_date: null,
+    member_ids: [me.id],
+    client_ids: [],
+  };
+  const recordForm = useRecordForm({
+    schema: projectForm(me.id),
+    defaults: blank,
+    save: ({ client_ids, member_ids, ...fields }, id) =>
+      create.mutateAsync({ ...fields, id, member_ids: [...member_ids, ...client_ids] }),
+    onSaved: ({ id }) => router.replace(`/projects/${id}`),
+    another: () => blank,
+  });
+  return { ...recordForm, known: [me] };
+}
+
+export function useProjectEditor(project: Project): ProjectForm {
+  // Live events keep `project` current, but a save must answer for the version that was seen.
+  const [opened, setOpened] = useState(project);
+  const update = useUpdateProject(project.id);
+
+  async function save(values: ProjectValues): Promise<Project | undefined> {
+    requireOnline();
+    const changes = changesTo(opened, values);
+    const agreed =
+      (await confirmMembers(opened, changes.member_ids)) &&
+      (await confirmStatus(project, changes.status));
+    if (!agreed) return undefined;
+    try {
+      return await update.mutateAsync(changes);
+    } catch (error) {
+      if (!failedWith(error, 'stale')) throw error;
+      const latest = await loadProject(project.id);
+      setOpened(latest);
+      recordForm.form.reset(carriedOver(opened, values, latest), { keepDefaultValues: true });
+      throw new CallError('stale', t('projects.savedFirst'));
+    }
+  }
+
+  const recordForm = useRecordForm({
+    schema: projectForm(project.created_by),
+    defaults: valuesOf(opened),
+    save,
+  });
+  return { ...recordForm, known: opened.members };
+}
