@@ -29,3 +29,4 @@ export type Decision = z.infer<typeof decision>;
 export const decisionActions = [...verdicts, 'undo'] as const;
 
 export const decisionInput = z.object({ reason: longText.nullish() });
+export type DecisionInput = z.output<typeof decisionInput>;

@@ -1,0 +1,1 @@
+export { NewExpenseForm as default } from '@/components/expenses/ExpenseForms';

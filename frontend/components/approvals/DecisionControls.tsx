@@ -1,0 +1,44 @@
+import type { Approval } from '@diwan/contract/approvals';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '@/components/kit/Button';
+import { Paragraph, Text } from '@/components/kit/Text';
+import { useDecision } from '@/hooks/approvals/useDecision';
+import { t } from '@/locales';
+import { dotted, moment } from '@/locales/format';
+import { DecisionButtonRow, DecisionButtons } from './DecisionButtons';
+import { DecisionTag } from './DecisionTag';
+import { RejectSheet } from './RejectSheet';
+
+/** A record's status, who decided and why, and whichever of Approve, Reject and Reset apply. */
+export function DecisionControls({ record }: { record: Approval }): ReactElement {
+  const { status, decider, decided_at, reason, can } = record;
+  const { approve, reset } = useDecision(record);
+  const [rejecting, setRejecting] = useState(false);
+  if (rejecting && !can.reject) setRejecting(false);
+  return (
+    <View className="gap-2">
+      <View className="flex-row flex-wrap items-center gap-x-2">
+        <DecisionTag status={status} />
+        <Text variant="note" color="onSurfaceVariant" className="shrink grow">
+          {decider && dotted(decider.name, decided_at && moment(decided_at))}
+        </Text>
+        {can.reset && (
+          <DecisionButtonRow>
+            <Button kind="text" label={t('approvals.reset')} onPress={reset} />
+          </DecisionButtonRow>
+        )}
+      </View>
+      {reason ? (
+        <View className="rounded-control bg-surface-container-low px-3 py-2">
+          <Text variant="caption" color="onSurfaceVariant">
+            {t('approvals.reason')}
+          </Text>
+          <Paragraph>{reason}</Paragraph>
+        </View>
+      ) : null}
+      {can.approve && <DecisionButtons onApprove={approve} onReject={() => setRejecting(true)} />}
+      {rejecting && <RejectSheet record={record} onClose={() => setRejecting(false)} />}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Expense } from '@diwan/contract/expenses';
+import { router } from 'expo-router';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
+import { memo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Icon } from '@/components/kit/Icon';
+import { Row } from '@/components/kit/Row';
+import { Text } from '@/components/kit/Text';
+import { t } from '@/locales';
+import { dinars, dotted, firstName, shortDate } from '@/locales/format';
+
+const statusColors = { pending: 'warning', approved: 'primary', rejected: 'error' } as const;
+
+export const ExpenseRow = memo(function ExpenseRow({
+  expense,
+}: {
+  expense: Expense;
+}): ReactElement {
+  const { id, amount, category, spent_on, creator, project, files, status } = expense;
+  return (
+    <Row
+      icon={ReceiptText}
+      title={category}
+      marks={files.length > 0 && <Icon icon={Paperclip} size={14} label={t('expenses.receipts')} />}
+      note={dotted(shortDate(spent_on), firstName(creator.name), project?.name)}
+      trailing={
+        <View className="items-end">
+          <Text variant="label" align="end">
+            {dinars(amount)}
+          </Text>
+          <Text variant="note" color={statusColors[status]} align="end">
+            {t(`approvals.statuses.${status}`)}
+          </Text>
+        </View>
+      }
+      onPress={() => router.push(`/expenses/${id}`)}
+    />
+  );
+});
