@@ -1,6 +1,7 @@
 CREATE TYPE "public"."asset_condition" AS ENUM('new', 'good', 'fair', 'broken', 'disposed');--> statement-breakpoint
 CREATE TYPE "public"."decision_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."owner_type" AS ENUM('project', 'task_response', 'expense', 'asset', 'meeting', 'none');--> statement-breakpoint
+CREATE TYPE "public"."delivery" AS ENUM('waiting', 'refused', 'withheld', 'sent');--> statement-breakpoint
 CREATE TYPE "public"."meeting_status" AS ENUM('draft', 'sent');--> statement-breakpoint
 CREATE TYPE "public"."alert_type" AS ENUM('task_new', 'task_reply', 'task_status', 'item_new', 'minutes', 'expense_new', 'expense_decided', 'payment_paid');--> statement-breakpoint
 CREATE TYPE "public"."link_status" AS ENUM('active', 'paid', 'expired', 'cancelled', 'failed');--> statement-breakpoint
@@ -40,6 +41,7 @@ CREATE TABLE "assets" (
 	"name" text NOT NULL,
 	"category" text NOT NULL,
 	"tag" text NOT NULL,
+	"tag_key" text GENERATED ALWAYS AS (search_key(tag)) STORED NOT NULL,
 	"purchase_date" date NOT NULL,
 	"cost" numeric(12, 3) NOT NULL,
 	"holder_id" uuid,
@@ -47,7 +49,7 @@ CREATE TABLE "assets" (
 	"condition" "asset_condition" NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
-	CONSTRAINT "assets_tag_unique" UNIQUE("tag")
+	CONSTRAINT "assets_tag_once" UNIQUE("tag_key")
 );
 --> statement-breakpoint
 CREATE TABLE "installation" (
@@ -105,6 +107,8 @@ CREATE TABLE "meeting_participants" (
 	"meeting_id" uuid NOT NULL,
 	"user_id" uuid,
 	"email" text NOT NULL,
+	"mailing_id" uuid,
+	"delivery" "delivery",
 	CONSTRAINT "meeting_participants_once" UNIQUE("meeting_id","email")
 );
 --> statement-breakpoint

@@ -1,14 +1,11 @@
+import { conditions } from '@diwan/contract/assets';
 import { date, index, pgEnum, pgTable, text } from 'drizzle-orm/pg-core';
-import { createdAt, dinars, primaryId } from '../core/database/columns';
+import { createdAt, dinars, primaryId, searchKey } from '../core/database/columns';
 import { userId } from '../users/tables';
 
-export const conditionType = pgEnum('asset_condition', [
-  'new',
-  'good',
-  'fair',
-  'broken',
-  'disposed',
-]);
+export const conditionType = pgEnum('asset_condition', conditions);
+
+export const tagOnce = 'assets_tag_once';
 
 export const assets = pgTable(
   'assets',
@@ -16,7 +13,9 @@ export const assets = pgTable(
     id: primaryId(),
     name: text().notNull(),
     category: text().notNull(),
-    tag: text().notNull().unique(),
+    tag: text().notNull(),
+    /** A tag in another case, or in Arabic digits, is the same tag. */
+    tag_key: searchKey('tag').notNull().unique(tagOnce),
     purchase_date: date().notNull(),
     cost: dinars().notNull(),
     holder_id: userId(),

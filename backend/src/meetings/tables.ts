@@ -1,10 +1,12 @@
+import { deliveries, meetingStatuses } from '@diwan/contract/meetings';
 import { index, pgEnum, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core';
 import { createdAt, instant, primaryId, type IdColumn } from '../core/database/columns';
 import { decisionColumns, undecided } from '../decisions/tables';
 import { projectId } from '../projects/tables';
 import { userId } from '../users/tables';
 
-export const meetingStatusType = pgEnum('meeting_status', ['draft', 'sent']);
+export const meetingStatusType = pgEnum('meeting_status', meetingStatuses);
+export const deliveryType = pgEnum('delivery', deliveries);
 
 export const meetings = pgTable(
   'meetings',
@@ -34,6 +36,9 @@ export const meetingParticipants = pgTable(
     meeting_id: meetingId().notNull(),
     user_id: userId(),
     email: text().notNull(),
+    /** Both are null while the meeting is a draft. */
+    mailing_id: uuid(),
+    delivery: deliveryType(),
   },
   (table) => [
     unique('meeting_participants_once').on(table.meeting_id, table.email),
