@@ -6,15 +6,20 @@ import ListChecks from 'lucide-react-native/icons/list-checks';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactElement } from 'react';
 import { tabOptions, useTabBarOptions } from '@/components/kit/tab-bar';
+import { useAlertBadge } from '@/hooks/alerts/useAlertFeed';
 import { t } from '@/locales';
 
 export default function TabsLayout(): ReactElement {
+  const badge = useAlertBadge();
   return (
     <Tabs screenOptions={useTabBarOptions()} backBehavior="history">
       <Tabs.Screen name="index" options={tabOptions(t('common.tabs.dashboard'), Gauge)} />
       <Tabs.Screen name="tasks" options={tabOptions(t('common.tabs.tasks'), ListChecks)} />
       <Tabs.Screen name="projects" options={tabOptions(t('common.tabs.projects'), FolderKanban)} />
-      <Tabs.Screen name="alerts" options={tabOptions(t('common.tabs.alerts'), Bell)} />
+      <Tabs.Screen
+        name="alerts"
+        options={{ ...tabOptions(t('common.tabs.alerts'), Bell), ...badge }}
+      />
       <Tabs.Screen name="more" options={tabOptions(t('common.tabs.more'), Menu)} />
     </Tabs>
   );

@@ -1,0 +1,33 @@
+import type { PropsWithChildren, ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '@/components/kit/Card';
+import { Text } from '@/components/kit/Text';
+
+interface SettingsGroupProps extends PropsWithChildren {
+  title: string;
+  hint?: string;
+  /** Its children are chips of which one is chosen. */
+  choice?: boolean;
+}
+
+export function SettingsGroup({ title, hint, choice, children }: SettingsGroupProps): ReactElement {
+  return (
+    <Card className="px-4 py-3">
+      <Text role="heading" aria-level={2} variant="section" color="primary">
+        {title}
+      </Text>
+      <View
+        role={choice ? 'radiogroup' : 'group'}
+        aria-label={title}
+        className={choice ? 'flex-row flex-wrap gap-x-2' : '-mx-1'}
+      >
+        {children}
+      </View>
+      {hint ? (
+        <Text variant="note" color="onSurfaceVariant">
+          {hint}
+        </Text>
+      ) : null}
+    </Card>
+  );
+}
