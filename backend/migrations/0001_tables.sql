@@ -41,7 +41,7 @@ CREATE TABLE "assets" (
 	"name" text NOT NULL,
 	"category" text NOT NULL,
 	"tag" text NOT NULL,
-	"tag_key" text GENERATED ALWAYS AS (search_key(tag)) STORED NOT NULL,
+	"tag_key" text GENERATED ALWAYS AS (left(search_key(tag), 600)) STORED NOT NULL,
 	"purchase_date" date NOT NULL,
 	"cost" numeric(12, 3) NOT NULL,
 	"holder_id" uuid,
@@ -161,7 +161,7 @@ CREATE TABLE "project_members" (
 CREATE TABLE "projects" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"name" text NOT NULL,
-	"search" text GENERATED ALWAYS AS (search_key(name)) STORED,
+	"search" text GENERATED ALWAYS AS (left(search_key(name), 600)) STORED,
 	"status" "project_status" DEFAULT 'active' NOT NULL,
 	"budget" numeric(12, 3) NOT NULL,
 	"start_date" date,
@@ -169,6 +169,11 @@ CREATE TABLE "projects" (
 	"version" integer DEFAULT 1 NOT NULL,
 	"created_by" uuid NOT NULL,
 	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "deadlines" (
+	"due_date" date PRIMARY KEY NOT NULL,
+	"open_tasks" integer NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "task_assignees" (
@@ -192,7 +197,7 @@ CREATE TABLE "tasks" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"project_id" uuid,
 	"title" text NOT NULL,
-	"search" text GENERATED ALWAYS AS (search_key(title)) STORED,
+	"search" text GENERATED ALWAYS AS (left(search_key(title), 600)) STORED,
 	"description" text DEFAULT '' NOT NULL,
 	"priority" "priority" DEFAULT 'normal' NOT NULL,
 	"due_date" date,
@@ -217,7 +222,7 @@ CREATE TABLE "users" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"email" text NOT NULL,
 	"name" text NOT NULL,
-	"search" text GENERATED ALWAYS AS (search_key(name)) STORED NOT NULL,
+	"search" text GENERATED ALWAYS AS (left(search_key(name), 600)) STORED NOT NULL,
 	"role" "role" NOT NULL,
 	"active" boolean DEFAULT true NOT NULL,
 	"locale" "locale" DEFAULT 'en' NOT NULL,
@@ -283,7 +288,7 @@ CREATE INDEX "projects_in_order" ON "projects" USING btree ("status","created_at
 CREATE INDEX "projects_by_budget" ON "projects" USING btree ("budget","id") WHERE status in ('planned', 'active', 'on_hold');--> statement-breakpoint
 CREATE INDEX "task_assignees_by_user" ON "task_assignees" USING btree ("user_id","open","due_date","task_id");--> statement-breakpoint
 CREATE INDEX "task_responses_by_task" ON "task_responses" USING btree ("task_id","created_at","id");--> statement-breakpoint
-CREATE INDEX "tasks_in_order" ON "tasks" USING btree ("status","sort_day","sort_rank","created_at","id");--> statement-breakpoint
-CREATE INDEX "tasks_by_project" ON "tasks" USING btree ("project_id","status","sort_day","client_visible");--> statement-breakpoint
+CREATE INDEX "tasks_in_order" ON "tasks" USING btree ("status","sort_day","sort_rank","created_at","id","search");--> statement-breakpoint
+CREATE INDEX "tasks_by_project" ON "tasks" USING btree ("project_id","status","sort_day","sort_rank","created_at","id","client_visible","search");--> statement-breakpoint
 CREATE INDEX "tasks_by_text" ON "tasks" USING gin ("search" gin_trgm_ops);--> statement-breakpoint
 CREATE INDEX "users_by_name" ON "users" USING btree ("search","id");

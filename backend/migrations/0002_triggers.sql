@@ -31,6 +31,20 @@ END $$;
 CREATE TRIGGER count_workload AFTER INSERT OR UPDATE OF open OR DELETE ON task_assignees
 FOR EACH ROW EXECUTE FUNCTION count_workload();
 --> statement-breakpoint
+CREATE FUNCTION count_deadline() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  INSERT INTO deadlines (due_date, open_tasks)
+  SELECT day, sum(change)
+  FROM (VALUES (OLD.due_date, OLD.status, -1), (NEW.due_date, NEW.status, 1)) moves (day, status, change)
+  WHERE day IS NOT NULL AND status = 'open'
+  GROUP BY day HAVING sum(change) <> 0 ORDER BY day
+  ON CONFLICT (due_date) DO UPDATE SET open_tasks = deadlines.open_tasks + excluded.open_tasks;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER count_deadline AFTER INSERT OR UPDATE OF status, due_date OR DELETE ON tasks
+FOR EACH ROW EXECUTE FUNCTION count_deadline();
+--> statement-breakpoint
 CREATE FUNCTION move_files_with_owner() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   UPDATE files SET project_id = NEW.project_id

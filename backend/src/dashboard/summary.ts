@@ -11,7 +11,8 @@ import { projectVisible, seesMoney } from '../projects/policy';
 import { asMoney, spent } from '../projects/spending';
 import { projects, underWay } from '../projects/tables';
 import { taskFilter } from '../tasks/filters';
-import { taskAssignees, tasks, workloads } from '../tasks/tables';
+import { deadlines, taskAssignees, tasks, workloads } from '../tasks/tables';
+import { taskVisible } from '../tasks/policy';
 import { taskListing } from '../tasks/views';
 import { users } from '../users/tables';
 import { approvalCount, approvalListing } from './approvals';
@@ -21,7 +22,8 @@ const firstTasks = { limit: 20 };
 const firstApprovals = { limit: 5 };
 const mine: TaskFilters = { mine: true, status: 'open' };
 
-function groupCounts(viewer: Viewer, where: SQL, today: string): SQL<Dashboard['groups']> {
+function groupCounts(viewer: Viewer, today: string): SQL<Dashboard['groups']> {
+  const where = all(taskVisible(viewer), taskFilter(viewer, mine));
   const ranges = dueRanges(today);
   const counts = dueGroups.map((group) => [
     group,
@@ -42,7 +44,7 @@ const topBudgets = (viewer: Viewer): SQL<Dashboard['budgets']> =>
     sql`order by ${projects.budget} desc, ${projects.id} desc limit 5`,
   );
 
-function team(viewer: Viewer, today: string): SQL<NonNullable<Dashboard['team']>> {
+function team(today: string): SQL<NonNullable<Dashboard['team']>> {
   const overdue = count(
     taskAssignees,
     all(
@@ -52,7 +54,7 @@ function team(viewer: Viewer, today: string): SQL<NonNullable<Dashboard['team']>
     ),
   );
   return json({
-    overdue_tasks: count(tasks, taskFilter(viewer, { status: 'open', due_before: today })),
+    overdue_tasks: sql<number>`(select coalesce(sum(${deadlines.open_tasks}), 0) from ${deadlines} where ${lt(deadlines.due_date, today)})`,
     people: many(
       json({ ...columns(users, 'id', 'name'), open: workloads.open_tasks, overdue }),
       sql`${workloads} join ${users} on ${users.id} = ${workloads.user_id}`,
@@ -64,9 +66,9 @@ function team(viewer: Viewer, today: string): SQL<NonNullable<Dashboard['team']>
 
 /** One statement, so that every count and list comes from the same moment. */
 const everything = perRole((viewer, today) => {
-  const myTasks = taskListing(viewer, mine);
+  const myTasks = taskListing(viewer, { ...mine, ...firstTasks });
   return json({
-    groups: groupCounts(viewer, myTasks.where, today),
+    groups: groupCounts(viewer, today),
     activeProjects: count(
       projects,
       all(sql`${projects.status} = 'active'`, projectVisible(viewer)),
@@ -75,7 +77,7 @@ const everything = perRole((viewer, today) => {
     tasks: keyedItems(myTasks, firstTasks),
     approvals: keyedItems(approvalListing(viewer, firstApprovals), firstApprovals),
     budgets: topBudgets(viewer),
-    team: isManager(viewer) ? team(viewer, today) : undefined,
+    team: isManager(viewer) ? team(today) : undefined,
   });
 });
 

@@ -15,17 +15,18 @@ const assignedTo = ({ id }: Subject): SQL =>
 export const visibleInOwnProject = (subject: Subject): SQL<boolean> =>
   either(isEmployee(subject), sql`${tasks.client_visible}`);
 
-export function taskVisible(subject: Subject): SQL<boolean> {
-  if (isManager(subject)) return bool(true);
-  return either(
-    all(memberOf(subject, tasks.project_id), visibleInOwnProject(subject)),
-    all(
-      isEmployee(subject),
-      isNull(tasks.project_id),
-      either(createdBy(subject), assignedTo(subject)),
-    ),
+/** The ways in which a person can come to see a task. Each has an index of its own. */
+export function waysToSeeTask(subject: Subject): SQL<boolean>[] {
+  if (isManager(subject)) return [bool(true)];
+  const inOwnProject = all(memberOf(subject, tasks.project_id), visibleInOwnProject(subject));
+  const ownWithoutProject = all(
+    isNull(tasks.project_id),
+    either(createdBy(subject), assignedTo(subject)),
   );
+  return isEmployee(subject) ? [inOwnProject, ownWithoutProject] : [inOwnProject];
 }
+
+export const taskVisible = (subject: Subject): SQL<boolean> => either(...waysToSeeTask(subject));
 
 export const mayCreateTasks = isEmployee;
 

@@ -50,18 +50,24 @@ export const tasks = pgTable(
     ),
   },
   (table) => [
+    // These two hold all that a list filters and sorts by, so a page is chosen without the table.
     index('tasks_in_order').on(
       table.status,
       table.sort_day,
       table.sort_rank,
       table.created_at,
       table.id,
+      table.search,
     ),
     index('tasks_by_project').on(
       table.project_id,
       table.status,
       table.sort_day,
+      table.sort_rank,
+      table.created_at,
+      table.id,
       table.client_visible,
+      table.search,
     ),
     index('tasks_by_text').using('gin', table.search.op('gin_trgm_ops')),
     check('tasks_closed_with_time', sql`(status = 'closed') = (closed_at is not null)`),
@@ -86,9 +92,15 @@ export const taskAssignees = pgTable(
   ],
 );
 
-/** Kept by a trigger, so that the busiest people are found without counting every task. */
+// Triggers keep these two, so that the team's figures cost the same however many tasks are open.
+
 export const workloads = pgTable('workloads', {
   user_id: userId().primaryKey(),
+  open_tasks: integer().notNull(),
+});
+
+export const deadlines = pgTable('deadlines', {
+  due_date: date().primaryKey(),
   open_tasks: integer().notNull(),
 });
 

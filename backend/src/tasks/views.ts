@@ -1,13 +1,14 @@
+import type { PageQuery } from '@diwan/contract/paging';
 import type { Task, TaskFilters } from '@diwan/contract/tasks';
 import { eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { all, bool, columns, count, json } from '../core/database/json';
-import type { Listing } from '../core/database/paging';
+import { onPage, type Listing } from '../core/database/paging';
 import { perRole } from '../core/database/per-role';
 import type { Viewer } from '../core/viewer';
 import { projectLabel } from '../projects/labels';
 import { people } from '../users/views';
 import { taskFilter } from './filters';
-import { mayCloseTask, mayEditTask, taskVisible } from './policy';
+import { mayCloseTask, mayEditTask, waysToSeeTask } from './policy';
 import { taskAssignees, taskResponses, tasks } from './tables';
 
 export const taskView = perRole((viewer): SQL<Task> =>
@@ -29,12 +30,9 @@ export const taskView = perRole((viewer): SQL<Task> =>
   }),
 );
 
-export function taskListing(viewer: Viewer, filters: TaskFilters): Listing<Task> {
+export function taskListing(viewer: Viewer, query: TaskFilters & PageQuery): Listing<Task> {
   const urgency = [tasks.sort_day, tasks.sort_rank, tasks.created_at, tasks.id];
-  return {
-    select: taskView(viewer),
-    from: tasks,
-    where: all(taskVisible(viewer), taskFilter(viewer, filters)),
-    order: { by: filters.status ? urgency : [tasks.status, ...urgency] },
-  };
+  const order = { by: query.status ? urgency : [tasks.status, ...urgency] };
+  const ways = waysToSeeTask(viewer).map((visible) => all(visible, taskFilter(viewer, query)));
+  return { select: taskView(viewer), from: tasks, where: onPage(tasks, ways, order, query), order };
 }

@@ -29,6 +29,9 @@ export const instant = (): InstantColumn => timestamp({ withTimezone: true, mode
 export const createdAt = (): HasDefault<NotNull<InstantColumn>> => instant().notNull().default(now);
 export const dinars = (): PgNumericBuilderInitial<''> => numeric({ precision: 12, scale: 3 });
 
-/** A column's text as search compares it; see `search_key` in the first migration. */
+/**
+ * A column's text as search compares it; see `search_key` in the first migration. Ligatures can
+ * unfold to many letters, so it is cut to what an index entry holds.
+ */
 export const searchKey = (column: string): HasGenerated<TextColumn, { type: 'always' }> =>
-  text().generatedAlwaysAs(sql.raw(`search_key(${column})`));
+  text().generatedAlwaysAs(sql.raw(`left(search_key(${column}), 600)`));

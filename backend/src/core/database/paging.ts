@@ -49,6 +49,23 @@ export function keyset(order: Order, { cursor, limit }: PageQuery): { after?: SQ
   return { after: sql`(${commas(order.by)}) ${beyond} (${last})`, tail };
 }
 
+/**
+ * A condition for rows that may be on the page. Each of the `ways` picks its first ids by itself,
+ * which an index alone can answer; an OR of them would read every row that any of them admits.
+ */
+export function onPage(
+  table: Table & { id: Column },
+  ways: SQL[],
+  order: Order,
+  page: PageQuery,
+): SQL {
+  const { after, tail } = keyset(order, page);
+  const heads = ways.map(
+    (way) => sql`(select ${table.id} from ${table} where ${all(way, after)} ${tail})`,
+  );
+  return sql`${table.id} = any(array(${sql.join(heads, sql` union all `)}))`;
+}
+
 export function keyedItems<Item>(
   { select, from, where, order }: Listing<Item>,
   page: PageQuery,
