@@ -14,11 +14,18 @@ const FIRST_RETRY_MS = 500;
 const LAST_RETRY_MS = 30_000;
 
 /** Events may be missed from `lost` until the next `ready`. */
-export const liveEvents = new EventEmitter<{ alert: [Notification]; ready: []; lost: [] }>();
+export const liveEvents = new EventEmitter<{
+  alert: [Notification];
+  changed: [id: string];
+  ready: [];
+  lost: [];
+}>();
 
 function handle(client: QueryClient, event: LiveEvent): void {
-  if (event.type === 'changed') return noteChange(client, event.kind);
-  if (event.type === 'alert') {
+  if (event.type === 'changed') {
+    liveEvents.emit('changed', event.id);
+    noteChange(client, event.kind);
+  } else if (event.type === 'alert') {
     noteChange(client, 'notification');
     liveEvents.emit('alert', event.notification);
   } else {

@@ -10,6 +10,7 @@ import {
 } from '@/stores/session';
 import { attachStoredCache, createQueryClient } from './cache';
 import { authorization, call } from './http';
+import { forgetFiles } from './uploads';
 
 const signedOutClient = createQueryClient();
 const clients = new Map<string, QueryClient>();
@@ -29,6 +30,7 @@ async function enter(session: Session): Promise<void> {
     detach();
     client.clear();
     clients.delete(session.token);
+    void forgetFiles();
   });
 }
 

@@ -12,21 +12,26 @@ export interface Job<Data extends object> {
   data?: Data;
 }
 
+interface Answer {
+  rows?: unknown[];
+}
+
 const retrying = { retryLimit: 15, retryDelay: 2, retryBackoff: true, expireInSeconds: 300 };
 
 export class Jobs {
   readonly #boss: PgBoss;
   readonly #workers = new Map<string, string>();
   readonly #starters: (() => Promise<void>)[] = [];
+  readonly #statements = new Set<Promise<unknown>>();
+  #started = false;
 
   constructor(
     private readonly db: Database,
     private readonly log: Logger,
   ) {
-    const executeSql = async (text: string, values?: unknown[]): Promise<{ rows: unknown[] }> => ({
-      rows: await (values ? db.connection.query(text, values) : db.connection.script(text)),
-    });
-    this.#boss = new PgBoss({ db: { executeSql } });
+    const executeSql = (text: string, values?: unknown[]): Promise<Answer> =>
+      this.#execute(text, values);
+    this.#boss = new PgBoss({ db: { executeSql } as PgBoss.Db });
     this.#boss.on('error', (error) => log.warn(`Job queue: ${error.message}`));
   }
 
@@ -60,10 +65,32 @@ export class Jobs {
   async start(): Promise<void> {
     await this.#boss.start();
     for (const start of this.#starters) await start();
+    this.#started = true;
   }
 
-  stop(): Promise<void> {
-    return this.#boss.stop({ timeout: 5000 });
+  async stop(): Promise<void> {
+    // pg-boss waits for running jobs, but not for one that it is just fetching or marking as done.
+    for (const name of this.#workers.keys()) await this.#boss.offWork(name);
+    await Promise.allSettled(this.#statements);
+    await this.#boss.stop({ timeout: 5000 });
+    await Promise.allSettled(this.#statements);
+  }
+
+  async #execute(text: string, values?: unknown[]): Promise<Answer> {
+    const { connection, inTransaction } = this.db;
+    const statement = values ? connection.query(text, values) : connection.script(text);
+    this.#statements.add(statement);
+    try {
+      return { rows: await statement };
+    } catch (error) {
+      if (inTransaction || !this.#started) throw error;
+      // pg-boss does not await its bookkeeping, so a failure there would end the process. A job
+      // that could not be marked expires and is run again.
+      this.log.warn(`Job queue: ${String(error)}`);
+      return {};
+    } finally {
+      this.#statements.delete(statement);
+    }
   }
 
   #wake(name: string): void {

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { QuestionDialog } from '@/components/kit/Dialog';
 import { Prompt } from '@/components/kit/Prompt';
+import { usePush } from '@/hooks/alerts/usePush';
 import { AccountContext } from '@/hooks/shell/useAccount';
 import { useWorkspace } from '@/hooks/shell/useWorkspace';
 import { t } from '@/locales';
@@ -20,6 +21,7 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
 
 function Workspace({ token, user }: Session): ReactElement {
   useWorkspace(token);
+  usePush(user.id);
   return (
     <AccountContext value={user}>
       <Portal.Host>

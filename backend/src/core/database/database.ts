@@ -23,6 +23,10 @@ export class Database {
     return this.#open.getStore()?.connection ?? this.driver;
   }
 
+  get inTransaction(): boolean {
+    return this.#open.getStore() !== undefined;
+  }
+
   /** For writes and row locks. */
   get orm(): Orm {
     return this.connection.orm;
@@ -38,7 +42,7 @@ export class Database {
 
   /** `work` may run twice after a deadlock, so it must touch nothing but the database. */
   async transaction<Result>(work: () => Promise<Result>): Promise<Result> {
-    if (this.#open.getStore()) return work();
+    if (this.inTransaction) return work();
     return this.#commit(work).catch((error: unknown) => {
       if (isDeadlock(error)) return this.#commit(work);
       throw error;

@@ -15,6 +15,8 @@ const kinds = {
   paragraphs: { multiline: true, numberOfLines: 4 },
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
   code: { ...verbatim, inputMode: 'numeric', autoComplete: 'one-time-code' },
+  count: { ...verbatim, inputMode: 'numeric' },
+  phone: { ...verbatim, inputMode: 'tel', autoComplete: 'off' },
   amount: { ...verbatim, inputMode: 'decimal', placeholder: '0.000' },
 } satisfies Record<string, TextInputProps>;
 
@@ -23,10 +25,12 @@ interface TextFieldProps<Values extends FieldValues>
   kind?: keyof typeof kinds;
   /** Shows a counter. Longer text is refused on saving, never cut short. */
   limit?: number;
+  /** Reshapes the text as it is typed. */
+  mask?: (typed: string) => string;
 }
 
 export function TextField<Values extends FieldValues>(props: TextFieldProps<Values>): ReactElement {
-  const { control, name, label, hint, kind = 'line', limit, ...input } = props;
+  const { control, name, label, hint, kind = 'line', limit, mask, ...input } = props;
   const {
     field: { ref, value, onChange, onBlur },
     fieldState: { error },
@@ -50,7 +54,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         aria-invalid={error !== undefined}
         error={error !== undefined}
         value={typed}
-        onChangeText={onChange}
+        onChangeText={(text) => onChange(mask ? mask(text) : text)}
         onBlur={onBlur}
         style={{ backgroundColor: usePalette().surfaceContainerHigh, lineHeight: 26 }}
         contentStyle={[inputScript(script), kind === 'paragraphs' && { minHeight: 104 }]}
