@@ -1,0 +1,13 @@
+import type { ReactElement } from 'react';
+import { LoadedScreen } from '@/components/kit/LoadedScreen';
+import { TaskEditor } from '@/components/tasks/TaskForms';
+import { useRouteTask } from '@/hooks/tasks/useTaskDetail';
+import { t } from '@/locales';
+
+export default function EditTaskScreen(): ReactElement {
+  return (
+    <LoadedScreen title={t('tasks.edit')} from={useRouteTask()}>
+      {(task) => <TaskEditor task={task} />}
+    </LoadedScreen>
+  );
+}

@@ -1,0 +1,1 @@
+export { NewTaskForm as default } from '@/components/tasks/TaskForms';

@@ -1,0 +1,129 @@
+import { daysBetween } from '@diwan/contract/dates';
+import type { Task } from '@diwan/contract/tasks';
+import { router } from 'expo-router';
+import Check from 'lucide-react-native/icons/check';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Eye from 'lucide-react-native/icons/eye';
+import Flag from 'lucide-react-native/icons/flag';
+import Lock from 'lucide-react-native/icons/lock';
+import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Avatars, displayName } from '@/components/kit/Avatars';
+import { Button } from '@/components/kit/Button';
+import { Card } from '@/components/kit/Card';
+import { Tag } from '@/components/kit/Chip';
+import { Prose } from './Prose';
+import { Tap } from '@/components/kit/Tap';
+import { Paragraph, Text } from '@/components/kit/Text';
+import { useAccount } from '@/hooks/shell/useAccount';
+import { useTaskActions } from '@/hooks/tasks/useTaskActions';
+import { t } from '@/locales';
+import { dotted, firstName, listed, shortDate, weekdayDate } from '@/locales/format';
+import { dueIcons, dueLabel, isOverdue } from './due';
+
+interface TaskCardProps {
+  task: Task;
+  today: string;
+}
+
+const isLong = (text: string): boolean => text.length > 160 || text.split('\n').length > 3;
+
+function Description({ text }: { text: string }): ReactElement {
+  const [whole, setWhole] = useState(false);
+  if (!isLong(text)) return <Prose>{text}</Prose>;
+  return (
+    <View>
+      {whole ? <Prose>{text}</Prose> : <Paragraph numberOfLines={2}>{text}</Paragraph>}
+      <Tap aria-expanded={whole} onPress={() => setWhole(!whole)} className="-my-2 justify-center">
+        <Text variant="label" color="primary">
+          {t(whole ? 'tasks.showLess' : 'tasks.showMore')}
+        </Text>
+      </Tap>
+    </View>
+  );
+}
+
+function DueTag({ task, today }: TaskCardProps): ReactElement {
+  const due = task.due_date;
+  if (!due) return <Tag icon={dueIcons.undated} label={t('tasks.noDueDate')} />;
+  const late = isOverdue(task, today);
+  const near = task.status === 'open' && daysBetween(today, due) <= 1;
+  return (
+    <Tag
+      tone={late ? 'error' : undefined}
+      icon={late ? dueIcons.overdue : dueIcons.today}
+      label={near ? dotted(shortDate(due), dueLabel(due, today)) : weekdayDate(due)}
+    />
+  );
+}
+
+function Tags({ task, today }: TaskCardProps): ReactElement {
+  const employee = useAccount().role !== 'client';
+  const closed =
+    task.closed_at && t('dashboard.task.closedOn', { date: shortDate(task.closed_at) });
+  return (
+    <View className="flex-row flex-wrap gap-1.5">
+      {closed ? <Tag tone="primary" icon={CircleCheck} label={closed} /> : null}
+      <DueTag task={task} today={today} />
+      <Tag icon={Flag} label={t(`tasks.priorities.${task.priority}`)} />
+      {task.client_visible
+        ? employee && <Tag tone="tertiary" icon={Eye} label={t('tasks.shared')} />
+        : employee && <Tag icon={Lock} label={t('tasks.internal')} />}
+    </View>
+  );
+}
+
+function StatusControl({ task }: { task: Task }): ReactElement | null {
+  const { close, reopen } = useTaskActions();
+  if (task.can.close) {
+    return <Button icon={Check} label={t('tasks.close')} onPress={() => close(task)} />;
+  }
+  if (task.can.reopen) {
+    return (
+      <Button
+        kind="tonal"
+        icon={RotateCcw}
+        label={t('tasks.reopen')}
+        onPress={() => reopen(task)}
+      />
+    );
+  }
+  return task.status === 'open' ? <Tag tone="secondary" label={t('tasks.isOpen')} /> : null;
+}
+
+export function TaskCard({ task, today }: TaskCardProps): ReactElement {
+  const { project, title, description, assignees } = task;
+  const names = assignees.map((one) => displayName({ ...one, name: firstName(one.name) }));
+  return (
+    <Card kind="hero" className="gap-2.5 p-4">
+      <View>
+        {project && (
+          <Tap
+            role="link"
+            onPress={() => router.push(`/projects/${project.id}`)}
+            className="-my-3 max-w-full justify-center self-start"
+          >
+            <Text variant="note" color="primary" numberOfLines={1}>
+              {project.name}
+            </Text>
+          </Tap>
+        )}
+        <Text role="heading" aria-level={2} variant="headline" selectable>
+          {title}
+        </Text>
+        {description ? <Description text={description} /> : null}
+      </View>
+      <Tags task={task} today={today} />
+      <View className="flex-row flex-wrap items-center justify-end gap-2">
+        <View className="min-w-32 flex-1 flex-row items-center gap-2">
+          <Avatars people={assignees} />
+          <Text variant="note" color="onSurfaceVariant" className="flex-1">
+            {listed(names) || t('tasks.unassigned')}
+          </Text>
+        </View>
+        <StatusControl task={task} />
+      </View>
+    </Card>
+  );
+}
