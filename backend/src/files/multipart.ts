@@ -43,7 +43,7 @@ export async function receiveUpload(
   const given: Record<string, unknown> = {};
   let size: number | undefined;
   try {
-    for await (const part of request.parts({ limits: partLimits, throwFileSizeLimit: false })) {
+    for await (const part of request.parts({ limits: partLimits })) {
       if (part.type === 'file') {
         given.name ??= part.filename;
         size = await pour(part, sink);
