@@ -3,19 +3,22 @@ import { clsx } from 'clsx';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { TabView } from 'react-native-tab-view';
+import { ExpenseList } from '@/components/expenses/ExpenseList';
+import { FileBrowser } from '@/components/files/FileBrowser';
 import { TabStrip } from '@/components/kit/TabStrip';
+import { MeetingList } from '@/components/meetings/MeetingList';
 import { direction } from '@/device/direction';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { t } from '@/locales';
 import { Overview, type TaskShelf } from './Overview';
 import { ProjectTasks } from './ProjectTasks';
 
-const allTabs = ['overview', 'tasks'] as const;
+const allTabs = ['overview', 'tasks', 'expenses', 'meetings', 'files'] as const;
 type Tab = (typeof allTabs)[number];
 
 export function ProjectTabs({ project }: { project: Project }): ReactElement {
   const { can } = useAccount();
-  const tabs = allTabs.filter((each) => String(each) !== 'expenses' || can.see_expenses);
+  const tabs = allTabs.filter((each) => each !== 'expenses' || can.see_expenses);
   const [chosen, choose] = useState<Tab>('overview');
   const [shelf, setShelf] = useState<TaskShelf>('open');
   const tab = tabs.includes(chosen) ? chosen : 'overview';
@@ -28,6 +31,9 @@ export function ProjectTabs({ project }: { project: Project }): ReactElement {
   const scenes: Record<Tab, ReactElement> = {
     overview: <Overview project={project} onTasks={showTasks} />,
     tasks: <ProjectTasks project={project} shelf={shelf} onShelf={setShelf} />,
+    expenses: <ExpenseList projectId={project.id} />,
+    meetings: <MeetingList projectId={project.id} />,
+    files: <FileBrowser projectId={project.id} />,
   };
 
   return (
