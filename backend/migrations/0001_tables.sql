@@ -143,13 +143,18 @@ CREATE TABLE "payment_links" (
 	"customer_name" text NOT NULL,
 	"customer_mobile" text,
 	"provider_ref" text NOT NULL,
+	"order_no" text NOT NULL,
 	"url" text NOT NULL,
 	"status" "link_status" DEFAULT 'active' NOT NULL,
 	"expires_at" timestamp with time zone NOT NULL,
 	"paid_at" timestamp with time zone,
 	"method" "payment_method",
+	"sms_count" integer DEFAULT 0 NOT NULL,
+	"check_at" timestamp with time zone,
+	"ended_at" timestamp with time zone,
 	"created_by" uuid NOT NULL,
-	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL
+	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL,
+	CONSTRAINT "payment_links_order_no_unique" UNIQUE("order_no")
 );
 --> statement-breakpoint
 CREATE TABLE "project_members" (
@@ -283,6 +288,8 @@ CREATE INDEX "notifications_by_user" ON "notifications" USING btree ("user_id","
 CREATE INDEX "notifications_unread" ON "notifications" USING btree ("user_id") WHERE not read;--> statement-breakpoint
 CREATE INDEX "payment_links_in_order" ON "payment_links" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "payment_links_by_project" ON "payment_links" USING btree ("project_id");--> statement-breakpoint
+CREATE INDEX "payment_links_to_check" ON "payment_links" USING btree ("check_at") WHERE check_at is not null;--> statement-breakpoint
+CREATE INDEX "payment_links_to_expire" ON "payment_links" USING btree ("expires_at") WHERE status = 'active';--> statement-breakpoint
 CREATE INDEX "project_members_by_user" ON "project_members" USING btree ("user_id","project_id");--> statement-breakpoint
 CREATE INDEX "projects_in_order" ON "projects" USING btree ("status","created_at","id");--> statement-breakpoint
 CREATE INDEX "projects_by_budget" ON "projects" USING btree ("budget","id") WHERE status in ('planned', 'active', 'on_hold');--> statement-breakpoint
