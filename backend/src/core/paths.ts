@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 
+// The packaged server is in backend/dist/bin, as deep as this file, so one path serves both.
 const fromBackend = (path: string): string =>
   fileURLToPath(new URL(`../../${path}`, import.meta.url));
 

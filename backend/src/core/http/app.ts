@@ -1,6 +1,7 @@
 import { limits } from '@diwan/contract/limits';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
+import helmet from '@fastify/helmet';
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
@@ -8,7 +9,9 @@ import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import { notFound } from '../refusal';
+import type { Settings } from '../settings';
 import { handleError, InvalidRequest } from './error-handler';
+import { securityHeaders } from './security-headers';
 
 /** An action has no body, though some clients label it as JSON all the same. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -31,10 +34,14 @@ async function publishReference(app: FastifyInstance): Promise<void> {
   app.get('/openapi.json', { schema: { hide: true } }, () => app.swagger());
 }
 
-/** Fastify with all that routes share: validation, errors, compression and the reference. */
-export async function createApp(log: FastifyBaseLogger): Promise<FastifyInstance> {
+/** Fastify with all that routes share: validation, errors, headers, compression and the reference. */
+export async function createApp(
+  settings: Settings,
+  log: FastifyBaseLogger,
+): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: log,
+    trustProxy: settings.trustProxy,
     bodyLimit: limits.jsonBytes,
     frameworkErrors: handleError,
   });
@@ -49,6 +56,7 @@ export async function createApp(log: FastifyBaseLogger): Promise<FastifyInstance
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
 
+  await app.register(helmet, securityHeaders(settings));
   // Any origin may call: the token is a header that a foreign page cannot obtain.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH'], maxAge: 7200 });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

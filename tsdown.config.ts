@@ -1,0 +1,12 @@
+import { defineConfig } from 'tsdown';
+
+// The packaged server holds its libraries at the versions of the lock file. Those that bring
+// binaries or data files cannot be bundled: they are the root package's `dependencies`.
+export default defineConfig({
+  entry: 'backend/src/cli.ts',
+  outDir: 'backend/dist/bin',
+  target: 'node20',
+  dts: false,
+  report: false,
+  deps: { onlyBundle: false, neverBundle: ['pg-native'] },
+});
