@@ -4,7 +4,7 @@ import { readdir, readFile, writeFile } from 'node:fs/promises';
 import { join, relative } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
-import { frontend, root, run } from './shell';
+import { environment, frontend, root, run } from './shell';
 
 const output = join(frontend, 'dist');
 const stamp = join(output, '.sources');
@@ -44,6 +44,7 @@ async function precompress(file: string): Promise<void> {
 const sources = await fingerprintOfSources();
 if (!existsSync(stamp) || (await readFile(stamp, 'utf8')) !== sources) {
   console.log('Building the web app. The first time takes about a minute.');
+  Object.assign(environment, { WEB_BASE_PATH: '/app' });
   run('npx expo export --platform web', frontend);
   const built = await filesIn(output);
   await Promise.all(

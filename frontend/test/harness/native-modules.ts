@@ -43,4 +43,9 @@ jest.mock('@react-native-community/netinfo', () => ({
 
 jest.mock('expo-crypto', () => ({ getRandomValues: (bytes) => crypto.getRandomValues(bytes) }));
 
+jest.mock(
+  'expo-notifications',
+  () => jest.requireActual('../notification-centre').expoNotifications,
+);
+
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));

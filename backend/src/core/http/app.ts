@@ -6,7 +6,7 @@ import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import { jsonSchemaTransform, serializerCompiler } from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 import type * as z from 'zod';
 import { notFound } from '../refusal';
 import type { Settings } from '../settings';
@@ -52,7 +52,6 @@ export async function createApp(
     if (result.success) return { value: result.data };
     return { error: httpPart === 'params' ? notFound() : new InvalidRequest(result.error.issues) };
   });
-  app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
 
