@@ -11,6 +11,7 @@ import { Icon } from '@/components/kit/Icon';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
 import { useDecision } from '@/hooks/approvals/useDecision';
+import { useRivalDecision } from '@/hooks/approvals/useRivalDecision';
 import { useTimeWaited } from '@/hooks/approvals/useTimeWaited';
 import { budgetEffect, titleOf } from '@/hooks/approvals/wording';
 import { t } from '@/locales';
@@ -59,6 +60,7 @@ interface ApprovalRowProps {
 export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowProps): ReactElement {
   const [sheet, setSheet] = useState<'details' | 'reject'>();
   const { approve } = useDecision(approval);
+  useRivalDecision(approval);
   const what = titleOf(approval);
   const close = (): void => setSheet(undefined);
   const reject = (): void => setSheet('reject');

@@ -15,6 +15,9 @@ export interface DecisionActions {
   reset: () => void;
 }
 
+/** A late answer must say nothing to whoever has signed in since. */
+export const isSignedIn = (userId: string): boolean => currentSession()?.user.id === userId;
+
 /** A decided row unmounts at once, so all that follows hangs on the promise and not on the row. */
 export function useDecision(record: Approval): DecisionActions {
   const me = useAccount();
@@ -24,7 +27,7 @@ export function useDecision(record: Approval): DecisionActions {
     pauseTaps();
     // The write itself says why it failed.
     const outcome = await mutateAsync(ruling).catch(() => undefined);
-    if (!outcome || currentSession()?.user.id !== me.id) return false;
+    if (!outcome || !isSignedIn(me.id)) return false;
 
     const { record: after, tooLate } = outcome;
     // Undo brings back the row as it was, at the version that this decision made.
