@@ -84,7 +84,7 @@ test('an approval on the dashboard shows in the detail, with no buttons', async 
 
 test('a participant reads the whole item and confirms, with no Undo', async ({ agency, open }) => {
   const text = `Move the launch. ${'The mall opens late. '.repeat(10)}Tell the press.`;
-  const item = await propose(agency.staff, [agency.client], text);
+  const item = await propose(agency.staff, [agency.client], { text });
   const page = await open(agency.client, '/approvals');
   await approve(page, 'Move').click();
   await button(page, 'Cancel').click();

@@ -1,3 +1,5 @@
+import { addItem, organize } from './meetings';
+
 /** Records an expense of 150.000 as this caller. */
 export const spend = (caller, fields = {}) =>
   caller.create('/expenses', {
@@ -8,14 +10,8 @@ export const spend = (caller, fields = {}) =>
   });
 
 /** A pending item in a new meeting of the organizer's. */
-export async function propose(organizer, participants, text = 'Move the launch') {
-  const meeting = await organizer.create('/meetings', {
-    title: 'Weekly review',
-    held_at: '2026-03-01T09:00:00Z',
-    participant_ids: participants.map(({ id }) => id),
-  });
-  return organizer.create(`/meetings/${meeting.id}/items`, { text });
-}
+export const propose = async (organizer, participants, fields) =>
+  addItem(organizer, await organize(organizer, participants), fields);
 
 /** The titles of a caller's alerts about one record, newest first. */
 export const alertsAbout = async (caller, { id }) =>
