@@ -5,7 +5,7 @@ import Clock from 'lucide-react-native/icons/clock';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { IconButton } from '@/components/kit/Button';
 import { Icon } from '@/components/kit/Icon';
 import { Row } from '@/components/kit/Row';
@@ -22,8 +22,8 @@ import { RejectSheet } from './RejectSheet';
 
 /** The third line: what approving does to the budget, and how long the record has waited. */
 function Standing({ approval }: { approval: Approval }): ReactElement {
-  const time = useTimeWaited(approval.created_at);
   const effect = approval.kind === 'expense' && budgetEffect(approval, 'short');
+  const time = useTimeWaited(approval.created_at, effect ? 'short' : 'long');
   if (!effect) {
     return (
       <Text variant="note" color="onSurfaceVariant" numberOfLines={1}>
@@ -53,6 +53,11 @@ function Standing({ approval }: { approval: Approval }): ReactElement {
   );
 }
 
+const icons = { expense: ReceiptText, meeting_item: ClipboardList };
+
+/** Below this width, or its like at large text, the words need the disc's room. */
+const DISC_FROM_WIDTH = 350;
+
 interface ApprovalRowProps {
   approval: Approval;
 }
@@ -61,13 +66,14 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowPr
   const [sheet, setSheet] = useState<'details' | 'reject'>();
   const { approve } = useDecision(approval);
   useRivalDecision(approval);
+  const { width, fontScale } = useWindowDimensions();
   const what = titleOf(approval);
   const close = (): void => setSheet(undefined);
   const reject = (): void => setSheet('reject');
   return (
     <>
       <Row
-        icon={approval.kind === 'expense' ? ReceiptText : ClipboardList}
+        icon={width / fontScale >= DISC_FROM_WIDTH ? icons[approval.kind] : undefined}
         title={what}
         note={dotted(firstName(approval.creator.name), approval.project?.name)}
         onPress={() => setSheet('details')}

@@ -6,7 +6,7 @@ import { Paragraph, Text } from '@/components/kit/Text';
 import { useDecision } from '@/hooks/approvals/useDecision';
 import { t } from '@/locales';
 import { dotted, moment } from '@/locales/format';
-import { DecisionButtonRow, DecisionButtons } from './DecisionButtons';
+import { DecisionButtons } from './DecisionButtons';
 import { DecisionTag } from './DecisionTag';
 import { RejectSheet } from './RejectSheet';
 
@@ -18,17 +18,19 @@ export function DecisionControls({ record }: { record: Approval }): ReactElement
   if (rejecting && !can.reject) setRejecting(false);
   return (
     <View className="gap-2">
-      <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-2">
         <DecisionTag status={status} />
-        <Text variant="note" color="onSurfaceVariant" className="shrink grow">
-          {decider && dotted(decider.name, decided_at && moment(decided_at))}
-        </Text>
         {can.reset && (
-          <DecisionButtonRow>
+          <View className="-my-2">
             <Button kind="text" label={t('approvals.reset')} onPress={reset} />
-          </DecisionButtonRow>
+          </View>
         )}
       </View>
+      {decider && (
+        <Text variant="note" color="onSurfaceVariant">
+          {dotted(decider.name, decided_at && moment(decided_at))}
+        </Text>
+      )}
       {reason ? (
         <View className="rounded-control bg-surface-container-low px-3 py-2">
           <Text variant="caption" color="onSurfaceVariant">

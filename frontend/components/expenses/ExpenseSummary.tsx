@@ -8,7 +8,7 @@ import { Notice } from '@/components/kit/Notice';
 import { Paragraph, Text } from '@/components/kit/Text';
 import { budgetEffect } from '@/hooks/approvals/wording';
 import { t } from '@/locales';
-import { dinars, dotted, moment, weekdayDate } from '@/locales/format';
+import { dinars, weekdayDate } from '@/locales/format';
 
 export function ExpenseHeading({ expense }: { expense: Expense }): ReactElement {
   const effect = budgetEffect(expense, 'long');
@@ -31,7 +31,7 @@ interface ExpenseFactsProps {
 }
 
 export function ExpenseFacts({ expense, onOpenReceipt }: ExpenseFactsProps): ReactElement {
-  const { project, vendor, spent_on, creator, created_at, notes, files } = expense;
+  const { project, vendor, spent_on, creator, notes, files } = expense;
   return (
     <>
       <Facts
@@ -39,7 +39,7 @@ export function ExpenseFacts({ expense, onOpenReceipt }: ExpenseFactsProps): Rea
           [t('common.project'), project?.name],
           [t('expenses.vendor'), vendor],
           [t('expenses.date'), weekdayDate(spent_on)],
-          [t('expenses.recordedBy'), dotted(creator.name, moment(created_at))],
+          [t('expenses.recordedBy'), creator.name],
         ]}
       />
       {notes ? (

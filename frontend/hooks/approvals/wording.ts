@@ -17,6 +17,8 @@ export const titleOf = (record: Approval): string =>
     ? dotted(dinars(record.amount), excerpt(record.category))
     : excerpt(record.text);
 
+export type Length = 'short' | 'long';
+
 export interface BudgetEffect {
   label: string;
   over: boolean;
@@ -25,7 +27,7 @@ export interface BudgetEffect {
 /** What approving would do to the project's budget, for a row or as a sentence. */
 export function budgetEffect(
   { remaining_after }: Expense,
-  length: 'short' | 'long',
+  length: Length,
 ): BudgetEffect | undefined {
   if (remaining_after === null) return undefined;
   const over = remaining_after.startsWith('-');
@@ -33,11 +35,13 @@ export function budgetEffect(
   return { over, label: t(`approvals.${over ? 'over' : 'leaves'}.${length}`, { amount }) };
 }
 
-/** "2 days": the time since an instant, in its largest whole unit. */
-export function timeSince(instant: string): string {
+/** "2 days" or "2d": the time since an instant, in its largest whole unit. */
+export function timeSince(instant: string, length: Length): string {
   const units = ['day', 'hour', 'minute'] as const;
   const unit = units.find((each) => dayjs().diff(instant, each) > 0) ?? 'minute';
-  return t(`approvals.waited.${unit}`, { count: Math.max(1, dayjs().diff(instant, unit)) });
+  return t(`approvals.waited.${length}.${unit}`, {
+    count: Math.max(1, dayjs().diff(instant, unit)),
+  });
 }
 
 /** Says whose decision came first. */
