@@ -15,6 +15,7 @@ const kinds = {
   paragraphs: { multiline: true, numberOfLines: 4 },
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
   code: { ...verbatim, inputMode: 'numeric', autoComplete: 'one-time-code' },
+  emails: { ...verbatim, inputMode: 'email', multiline: true, numberOfLines: 3 },
   count: { ...verbatim, inputMode: 'numeric' },
   phone: { ...verbatim, inputMode: 'tel', autoComplete: 'off' },
   amount: { ...verbatim, inputMode: 'decimal', placeholder: '0.000' },
