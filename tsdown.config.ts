@@ -7,6 +7,6 @@ export default defineConfig({
   outDir: 'backend/dist/bin',
   target: 'node20',
   dts: false,
-  report: false,
+  logLevel: 'warn',
   deps: { onlyBundle: false, neverBundle: ['pg-native'] },
 });

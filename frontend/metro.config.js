@@ -3,6 +3,9 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
+// pdf.js decodes JPEG 2000 pictures with WebAssembly.
+config.resolver.assetExts.push('wasm');
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const from = context.originModulePath.replaceAll('\\', '/');
   // zod's own messages are never shown, and weigh 0.3 MB.
