@@ -77,8 +77,8 @@ export class Jobs {
   }
 
   async #execute(text: string, values?: unknown[]): Promise<Answer> {
-    const { connection, inTransaction } = this.db;
-    const statement = values ? connection.query(text, values) : connection.script(text);
+    const { inTransaction } = this.db;
+    const statement = this.#send(text, values);
     this.#statements.add(statement);
     try {
       return { rows: await statement };
@@ -91,6 +91,17 @@ export class Jobs {
     } finally {
       this.#statements.delete(statement);
     }
+  }
+
+  #send(text: string, values?: unknown[]): Promise<unknown[]> {
+    const { db } = this;
+    if (!values) return db.connection.script(text);
+    if (!text.includes('create_queue(')) return db.connection.query(text, values);
+    // Two processes that create queues at the same moment would deadlock.
+    return db.transaction(async () => {
+      await db.connection.script(`select pg_advisory_xact_lock(hashtext('diwan queues'))`);
+      return db.connection.query(text, values);
+    });
   }
 
   #wake(name: string): void {
