@@ -2,11 +2,13 @@ import type { Account } from '@diwan/contract/account';
 import type { Dashboard } from '@diwan/contract/dashboard';
 import { dueGroupOf, dueGroups } from '@diwan/contract/dates';
 import type { Page } from '@diwan/contract/paging';
-import type { Task, TaskFilters } from '@diwan/contract/tasks';
+import type { Task } from '@diwan/contract/tasks';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { currentSession } from '@/stores/session';
 import { deviceToday } from '@/stores/today';
+import { dashboardKey } from './dashboard';
 import { placed } from './task-order';
+import { taskKeys, type TaskListFilters } from './tasks';
 
 export interface TaskChange {
   before: Task;
@@ -21,21 +23,18 @@ const isAssigned = (task: Task, userId: string): boolean =>
 const isMine = (task: Task, me: Account): boolean =>
   me.role === 'client' || isAssigned(task, me.id);
 
-function passes(task: Task, filters: TaskFilters, me: Account): boolean {
-  const { status, mine, assignee_id, project_id, due_from, due_before, undated } = filters;
-  const due = task.due_date;
+function passes(task: Task, filters: TaskListFilters, me: Account): boolean {
+  const { status, mine, assignee_id, project_id, due } = filters;
   return (
     (!status || task.status === status) &&
     (!mine || isMine(task, me)) &&
     (!assignee_id || isAssigned(task, assignee_id)) &&
     (!project_id || task.project_id === project_id) &&
-    (!due_from || (due !== null && due >= due_from)) &&
-    (!due_before || (due !== null && due < due_before)) &&
-    (!undated || due === null)
+    (!due || dueGroupOf(task.due_date, deviceToday()) === due)
   );
 }
 
-function inPages(data: TaskPages, task: Task, filters: TaskFilters, me: Account): TaskPages {
+function inPages(data: TaskPages, task: Task, filters: TaskListFilters, me: Account): TaskPages {
   // Only the server knows what a search matches, so a task never joins one here.
   const found =
     !filters.q || data.pages.some(({ items }) => items.some(({ id }) => id === task.id));
@@ -51,19 +50,14 @@ function inPages(data: TaskPages, task: Task, filters: TaskFilters, me: Account)
 
 function inDashboard(dashboard: Dashboard, change: TaskChange, me: Account): Dashboard {
   const { before, after } = change;
-  const today = deviceToday();
-  const gain = (filters: TaskFilters, group?: string): number => {
-    const counted = (task: Task): number =>
-      Number(
-        passes(task, { ...filters, status: 'open' }, me) &&
-          (!group || dueGroupOf(task.due_date, today) === group),
-      );
-    return counted(after) - counted(before);
-  };
+  const counted = (task: Task, filters: TaskListFilters): number =>
+    Number(passes(task, { ...filters, status: 'open' }, me));
+  const gain = (filters: TaskListFilters): number =>
+    counted(after, filters) - counted(before, filters);
   const mine = { mine: true };
   const { counts, team } = dashboard;
   const groups = { ...dashboard.groups };
-  dueGroups.forEach((group) => (groups[group] += gain(mine, group)));
+  dueGroups.forEach((due) => (groups[due] += gain({ ...mine, due })));
   const others = dashboard.tasks.filter(({ id }) => id !== after.id);
   const pending = after.status === 'open' && isMine(after, me);
   return {
@@ -76,11 +70,11 @@ function inDashboard(dashboard: Dashboard, change: TaskChange, me: Account): Das
     },
     tasks: pending ? placed(others, after, dashboard.tasks_cursor === null) : others,
     team: team && {
-      overdue_tasks: team.overdue_tasks + gain({}, 'overdue'),
+      overdue_tasks: team.overdue_tasks + gain({ due: 'overdue' }),
       people: team.people.map((person) => ({
         ...person,
         open: person.open + gain({ assignee_id: person.id }),
-        overdue: person.overdue + gain({ assignee_id: person.id }, 'overdue'),
+        overdue: person.overdue + gain({ assignee_id: person.id, due: 'overdue' }),
       })),
     },
   };
@@ -91,9 +85,9 @@ export function showTaskChange(client: QueryClient, change: TaskChange): void {
   const me = currentSession()?.user;
   if (!me) return;
   const { after } = change;
-  client.setQueryData<Task>(['task', 'detail', after.id], (known) => known && after);
-  client.setQueryData<Dashboard>(['dashboard'], (data) => data && inDashboard(data, change, me));
-  for (const [key, data] of client.getQueriesData<TaskPages>({ queryKey: ['task', 'list'] })) {
-    if (data) client.setQueryData(key, inPages(data, after, key[2] as TaskFilters, me));
+  client.setQueryData<Task>(taskKeys.detail(after.id), (known) => known && after);
+  client.setQueryData<Dashboard>(dashboardKey, (data) => data && inDashboard(data, change, me));
+  for (const [key, data] of client.getQueriesData<TaskPages>({ queryKey: taskKeys.lists })) {
+    if (data) client.setQueryData(key, inPages(data, after, key[2] as TaskListFilters, me));
   }
 }

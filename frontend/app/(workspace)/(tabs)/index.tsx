@@ -1,7 +1,42 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { EntryRow } from '@/components/dashboard/EntryRow';
+import { Greeting } from '@/components/dashboard/Greeting';
+import { idlePrompt } from '@/components/dashboard/prompts';
+import { QuickTask } from '@/components/dashboard/QuickTask';
+import { SummaryPager } from '@/components/dashboard/SummaryPager';
+import { RecordList } from '@/components/kit/RecordList';
 import { Screen } from '@/components/kit/Screen';
-import { t } from '@/locales';
+import { isHeader } from '@/hooks/dashboard/entries';
+import { useToDo } from '@/hooks/dashboard/useToDo';
+import { useAccount } from '@/hooks/shell/useAccount';
+import { useTaskActions } from '@/hooks/tasks/useTaskActions';
 
 export default function DashboardScreen(): ReactElement {
-  return <Screen tab title={t('common.tabs.dashboard')} />;
+  const account = useAccount();
+  const { today, summary, list } = useToDo();
+  const actions = useTaskActions();
+  const [adding, setAdding] = useState(false);
+  const idle = idlePrompt(account, summary?.counts, () => setAdding(true));
+  return (
+    <Screen tab>
+      <RecordList
+        testID="dashboard"
+        list={list}
+        isHeader={isHeader}
+        header={
+          <>
+            <Greeting today={today} reload={list.reload} />
+            {summary && <SummaryPager {...summary} />}
+          </>
+        }
+        renderItem={(entry) => (
+          <EntryRow entry={entry} today={today} actions={actions} idle={idle} />
+        )}
+        empty={idle}
+      />
+      {account.can.create_task && (
+        <QuickTask today={today} open={adding} onOpenChange={setAdding} />
+      )}
+    </Screen>
+  );
 }
