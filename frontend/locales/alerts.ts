@@ -5,6 +5,7 @@ export const alerts = bilingual(
     none: 'No alerts yet. New tasks, replies and minutes show here.',
     unread: 'Unread',
     markAllRead: 'Mark all as read',
+    tabWithUnread_one: 'Alerts, 1 unread',
     tabWithUnread_other: 'Alerts, {{count}} unread',
     types: {
       task_new: { name: 'New task', toggle: 'Tasks assigned to me' },

@@ -20,7 +20,7 @@ export const settings = bilingual(
     signOutMessage: 'Unsent drafts and what is saved for offline reading leave this device.',
     outbox: {
       title: 'Demo outbox',
-      note: 'The mail and SMS that the demo would have sent',
+      note: 'The demo’s mail and SMS',
       mails: 'Mail',
       sms: 'SMS',
       to: 'To {{address}}',
@@ -50,7 +50,7 @@ export const settings = bilingual(
       'ستُحذف من هذا الجهاز المسودات غير المرسلة والبيانات المحفوظة للقراءة دون اتصال.',
     outbox: {
       title: 'صادر النسخة التجريبية',
-      note: 'البريد والرسائل النصية التي كانت ستُرسل',
+      note: 'البريد والرسائل النصية',
       mails: 'البريد',
       sms: 'الرسائل النصية',
       to: 'إلى {{address}}',

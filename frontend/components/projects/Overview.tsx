@@ -14,6 +14,9 @@ import { BudgetCard } from './BudgetCard';
 
 export type TaskShelf = keyof Project['task_counts'];
 
+/** The header may cut a longer name short, and a card with money has no room for it. */
+const HEADER_FITS = 20;
+
 function period({ start_date, end_date }: Project): string | undefined {
   const [start, end] = [start_date && shortDate(start_date), end_date && shortDate(end_date)];
   if (start && end) return `${start} – ${end}`;
@@ -51,7 +54,7 @@ interface OverviewProps {
 }
 
 export function Overview({ project, onTasks }: OverviewProps): ReactElement {
-  const { members, task_counts } = project;
+  const { name, members, task_counts } = project;
   const clients = members.filter(({ role }) => role === 'client');
   const others = members.filter(({ role }) => role !== 'client');
   // A client is not told who has which role.
@@ -78,6 +81,7 @@ export function Overview({ project, onTasks }: OverviewProps): ReactElement {
       </Card>
       <Facts
         facts={[
+          [t('projects.name'), project.budget && name.length > HEADER_FITS && name],
           [t('projects.dates'), period(project)],
           [othersTitle, others.length > 0 && <People title={othersTitle} people={others} />],
           [t('projects.clients'), listed(clients.map(displayName))],
