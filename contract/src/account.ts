@@ -44,7 +44,7 @@ export const codeRequest = z.object({ email });
 
 export const codeAnswer = z.object({
   email,
-  code: z.string().overwrite(latinDigits).min(1).max(40),
+  code: line(40).overwrite(latinDigits),
 });
 
 const accountChanges = z

@@ -5,7 +5,9 @@ import { currentLocale, t } from '.';
 
 /** "1,250.500", with a minus sign kept on its left in Arabic too. */
 export const figure = (amount: string): string =>
-  (amount.startsWith('-') && currentLocale() === 'ar' ? '\u200e' : '') + groupThousands(amount);
+  amount.startsWith('-') && currentLocale() === 'ar'
+    ? `\u2066${groupThousands(amount)}\u2069`
+    : groupThousands(amount);
 
 /** "KWD 1,250.500". */
 export const dinars = (amount: string): string => t('common.dinars', { amount: figure(amount) });
