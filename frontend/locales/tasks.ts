@@ -56,7 +56,7 @@ export const tasks = bilingual(
     isOpen: 'Open',
     noDueDate: 'No due date',
     internal: 'Internal',
-    shared: 'Shared with client',
+    shared: 'Shared',
     unassigned: 'Not assigned',
     showMore: 'Show more',
     showLess: 'Show less',

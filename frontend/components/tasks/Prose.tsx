@@ -21,7 +21,8 @@ function passages(text: string): string[] {
     runs.at(-1)?.push(line);
     current = script;
   }
-  return runs.map((lines) => lines.join('\n'));
+  // A browser drops an empty last line.
+  return runs.map((lines) => lines.join('\n').replace(/\n$/, '\n\u200b'));
 }
 
 function open(address: string): void {

@@ -8,7 +8,7 @@ import Flag from 'lucide-react-native/icons/flag';
 import Lock from 'lucide-react-native/icons/lock';
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw';
 import { useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { Avatars, displayName } from '@/components/kit/Avatars';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
@@ -26,6 +26,8 @@ interface TaskCardProps {
   task: Task;
   today: string;
 }
+
+const NAMES_BESIDE_BUTTON = 2;
 
 const isLong = (text: string): boolean => text.length > 160 || text.split('\n').length > 3;
 
@@ -92,37 +94,51 @@ function StatusControl({ task }: { task: Task }): ReactElement | null {
   return task.status === 'open' ? <Tag tone="secondary" label={t('tasks.isOpen')} /> : null;
 }
 
+function Summary({ task: { project, title, description } }: { task: Task }): ReactElement {
+  return (
+    <View>
+      {project && (
+        <Tap
+          role="link"
+          onPress={() => router.push(`/projects/${project.id}`)}
+          className="-my-3 max-w-full justify-center self-start"
+        >
+          <Text variant="note" color="primary" numberOfLines={1}>
+            {project.name}
+          </Text>
+        </Tap>
+      )}
+      <Text role="heading" aria-level={2} variant="headline" selectable>
+        {title}
+      </Text>
+      {description ? <Description text={description} /> : null}
+    </View>
+  );
+}
+
+/** Where room is short, its text scrolls and its button stays. */
 export function TaskCard({ task, today }: TaskCardProps): ReactElement {
-  const { project, title, description, assignees } = task;
+  const { assignees } = task;
   const names = assignees.map((one) => displayName({ ...one, name: firstName(one.name) }));
   return (
-    <Card kind="hero" className="gap-2.5 p-4">
-      <View>
-        {project && (
-          <Tap
-            role="link"
-            onPress={() => router.push(`/projects/${project.id}`)}
-            className="-my-3 max-w-full justify-center self-start"
-          >
-            <Text variant="note" color="primary" numberOfLines={1}>
-              {project.name}
-            </Text>
-          </Tap>
-        )}
-        <Text role="heading" aria-level={2} variant="headline" selectable>
-          {title}
-        </Text>
-        {description ? <Description text={description} /> : null}
-      </View>
-      <Tags task={task} today={today} />
-      <View className="flex-row flex-wrap items-center justify-end gap-2">
-        <View className="min-w-32 flex-1 flex-row items-center gap-2">
-          <Avatars people={assignees} />
-          <Text variant="note" color="onSurfaceVariant" className="flex-1">
-            {listed(names) || t('tasks.unassigned')}
+    <Card kind="hero" className="max-h-[60%]">
+      <ScrollView className="rounded-t-hero" contentContainerClassName="gap-2.5 px-4 pt-4">
+        <Summary task={task} />
+        <Tags task={task} today={today} />
+        {assignees.length > NAMES_BESIDE_BUTTON && (
+          <Text variant="note" color="onSurfaceVariant">
+            {listed(names)}
           </Text>
+        )}
+      </ScrollView>
+      <View className="flex-row items-center gap-2 px-4 pb-4 pt-2.5">
+        <Avatars people={assignees} />
+        <Text variant="note" color="onSurfaceVariant" numberOfLines={2} className="flex-1">
+          {assignees.length <= NAMES_BESIDE_BUTTON && (listed(names) || t('tasks.unassigned'))}
+        </Text>
+        <View className="max-w-[60%]">
+          <StatusControl task={task} />
         </View>
-        <StatusControl task={task} />
       </View>
     </Card>
   );

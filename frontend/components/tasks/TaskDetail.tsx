@@ -3,7 +3,7 @@ import type { Task } from '@diwan/contract/tasks';
 import { router } from 'expo-router';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useRef, type ReactElement } from 'react';
-import { ScrollView, View, type FlatList } from 'react-native';
+import { View, type FlatList } from 'react-native';
 import { IconButton } from '@/components/kit/Button';
 import type { PagedList } from '@/components/kit/loadable';
 import { Screen } from '@/components/kit/Screen';
@@ -31,13 +31,7 @@ export function TaskDetail({ task, thread }: TaskDetailProps): ReactElement {
       actions={task.can.edit && <IconButton icon={Pencil} label={t('tasks.edit')} onPress={edit} />}
     >
       <View className="flex-1">
-        {!typing && (
-          <View className="max-h-[60%]">
-            <ScrollView contentContainerClassName="pb-1">
-              <TaskCard task={task} today={today} />
-            </ScrollView>
-          </View>
-        )}
+        {!typing && <TaskCard task={task} today={today} />}
         <Thread ref={list} thread={thread} today={today} />
       </View>
       {task.can.reply && (
