@@ -9,6 +9,8 @@
 
 #set document(title: minutes.name)
 #set text(font: body-fonts, size: 10.5pt, lang: minutes.locale, fill: rgb("#171D1E"))
+// A fixed edge keeps a line with an emoji level with the others.
+#set text(top-edge: 0.7em)
 #set par(leading: 0.95em, spacing: 1.1em)
 #set page(
   paper: "a4",

@@ -36,13 +36,20 @@ const graphemes = new Intl.Segmenter();
 
 /** Typst lets a word that is wider than the page run off it, so a long one may break anywhere. */
 const breakable = (text: string): string =>
-  text.replace(/\S{32,}/gu, (word) =>
+  text.replace(/[^\s/]{40,}/gu, (word) =>
     Array.from(graphemes.segment(word), ({ segment }) => segment).join('\u200b'),
   );
 
+/** Arabic text would otherwise reverse the groups of a phone number or a date. */
+const groupedDigits = /\+\d+(?:[ -]\d+)*|\b\d{4} \d{4}\b|\b\d{4}-\d\d-\d\d\b/g;
+
 /** No font draws control characters, and an unpaired direction mark would reorder what follows. */
-const printable = (text: string): string =>
-  breakable(text.replace(/[\u202a-\u202e\u2066-\u2069]/g, '').replace(/(?!\n)\p{Cc}/gu, ' '));
+function printable(text: string): string {
+  const plain = text.replace(/[\u202a-\u202e\u2066-\u2069]/g, '').replace(/\p{Cc}/gu, ' ');
+  return breakable(
+    directionOf(plain) === 'rtl' ? plain.replace(groupedDigits, '\u2066$&\u2069') : plain,
+  );
+}
 
 /** A person's words inside a line of ours. */
 const quoted = (text: string): string => `\u2068${printable(text)}\u2069`;
@@ -53,7 +60,7 @@ const paragraph = (text: string, locale: Locale): Paragraph => ({
 });
 
 const fact = (label: string, value: string | null | undefined): Fact[] =>
-  value ? [[label, quoted(value.replace(/\s+/g, ' '))]] : [];
+  value ? [[label, quoted(value)]] : [];
 
 function printedItem(item: MeetingItem, locale: Locale): PrintedItem {
   const { text, status, owner, decider, decided_at, reason } = item;
