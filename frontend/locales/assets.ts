@@ -1,3 +1,36 @@
 import { bilingual } from './bilingual';
 
-export const assets = bilingual({}, {});
+export const assets = bilingual(
+  {
+    title: 'Assets',
+    asset: 'Asset',
+    new: 'New asset',
+    edit: 'Edit asset',
+    empty: 'No assets have been recorded yet.',
+    name: 'Name',
+    category: 'Category',
+    tag: 'Serial or tag',
+    purchaseDate: 'Purchase date',
+    cost: 'Cost',
+    holder: 'Holder',
+    location: 'Location',
+    condition: 'Condition',
+    conditions: { new: 'New', good: 'Good', fair: 'Fair', broken: 'Broken', disposed: 'Disposed' },
+  },
+  {
+    title: 'الأصول',
+    asset: 'الأصل',
+    new: 'أصل جديد',
+    edit: 'تعديل الأصل',
+    empty: 'لم تُسجَّل أي أصول بعد.',
+    name: 'الاسم',
+    category: 'الفئة',
+    tag: 'الرقم التسلسلي أو الرمز',
+    purchaseDate: 'تاريخ الشراء',
+    cost: 'التكلفة',
+    holder: 'في عهدة',
+    location: 'الموقع',
+    condition: 'الحالة',
+    conditions: { new: 'جديد', good: 'جيد', fair: 'مقبول', broken: 'معطّل', disposed: 'مستبعد' },
+  },
+);

@@ -1,0 +1,1 @@
+export { NewAssetForm as default } from '@/components/assets/AssetForms';

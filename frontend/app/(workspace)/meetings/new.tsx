@@ -1,0 +1,1 @@
+export { NewMeetingForm as default } from '@/components/meetings/MeetingForms';
