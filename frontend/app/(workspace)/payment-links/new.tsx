@@ -1,0 +1,1 @@
+export { LinkForm as default } from '@/components/payments/LinkForm';
