@@ -40,7 +40,7 @@ test('one tap approves before the server answers, and Undo brings the row back',
   const { id: project_id } = await agency.project([agency.staff], { budget: '200' });
   const printing = await spend(agency.staff, { project_id });
   const courier = await spend(agency.staff, { project_id, category: 'Courier', amount: '80' });
-  const page = await open(agency.manager, '/approvals');
+  const page = await open(agency.manager, '/inbox');
   await expect(button(page, /^KWD 80.000 · Courier/)).toContainText('Yousef · Campaign');
   await expect(shown(page, 'Leaves 120.000')).toBeVisible();
 
@@ -85,7 +85,7 @@ test('an approval on the dashboard shows in the detail, with no buttons', async 
 test('a participant reads the whole item and confirms, with no Undo', async ({ agency, open }) => {
   const text = `Move the launch. ${'The mall opens late. '.repeat(10)}Tell the press.`;
   const item = await propose(agency.staff, [agency.client], { text });
-  const page = await open(agency.client, '/approvals');
+  const page = await open(agency.client, '/inbox');
   await approve(page, 'Move').click();
   await button(page, 'Cancel').click();
 
@@ -102,7 +102,7 @@ test('a participant reads the whole item and confirms, with no Undo', async ({ a
 
 test('the loser of a race is told who decided, and the row leaves', async ({ agency, open }) => {
   const { id } = await spend(agency.staff);
-  const page = await openDeaf(open, agency.manager, '/approvals');
+  const page = await openDeaf(open, agency.manager, '/inbox');
   await expect(approve(page, 'Printing')).toBeVisible();
   await agency.admin.act(`/expenses/${id}/reject`);
   await approve(page, 'Printing').click();
@@ -114,7 +114,7 @@ test('the loser of a race is told who decided, and the row leaves', async ({ age
 test('a decision that arrives live says who, and its row leaves', async ({ agency, open }) => {
   await spend(agency.staff);
   const item = await propose(agency.staff, [agency.client]);
-  const page = await openLive(open, agency.manager, '/approvals');
+  const page = await openLive(open, agency.manager, '/inbox');
   await page.getByRole('tab', { name: 'Meeting items' }).click();
   await expect(button(page, /^Approve: /)).toHaveCount(1);
   await reject(page, 'Move').click();
@@ -130,7 +130,7 @@ test('a refused decision brings the row back with the new amount and the typed r
   open,
 }) => {
   const { id, version } = await spend(agency.staff);
-  const page = await openDeaf(open, agency.manager, '/approvals');
+  const page = await openDeaf(open, agency.manager, '/inbox');
   await reject(page, 'Printing').click();
   await page.getByLabel('Reason (optional)').fill('No receipt');
   await agency.staff.edit(`/expenses/${id}`, { version, amount: '900' });
@@ -146,7 +146,7 @@ test('a refused decision brings the row back with the new amount and the typed r
 
 test('offline, a decision is blocked and its row and reason stay', async ({ agency, open }) => {
   const expense = await spend(agency.staff);
-  const page = await open(agency.manager, '/approvals');
+  const page = await open(agency.manager, '/inbox');
   await expect(approve(page, 'Printing')).toBeVisible();
   await page.context().setOffline(true);
   await expect(shown(page, /^Offline$/)).toBeVisible();

@@ -66,7 +66,7 @@ test('an amount is read in any digits, and a receipt goes with the expense', asy
   await button(page, 'Save').click();
   await expect(button(page, /^Courier/)).toContainText('KWD 12.500');
 
-  const managers = await open(agency.manager, '/approvals');
+  const managers = await open(agency.manager, '/inbox');
   await button(managers, /^KWD 12.500/).click();
   await expect(managers.getByRole('dialog')).toContainText(/Pearl Express.*Proofs to the client/);
   await button(managers, /icon\.png/).click();

@@ -6,7 +6,7 @@ test('a manager approves from the row, and undoes it', async () => {
   const { manager, staff } = agency;
   const project = await agency.project([staff], { budget: '55' });
   const path = `/expenses/${(await spend(staff, { project_id: project.id })).id}`;
-  await openApp(manager, '/approvals');
+  await openApp(manager, '/inbox');
   expect(await screen.findByText('Over budget by 95.000')).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Approve: KWD 150.000 · Printing' }));

@@ -16,7 +16,9 @@ export function ExpenseList({ projectId }: { projectId?: string }): ReactElement
       </ChipBar>
       <RecordList
         list={list}
-        renderItem={(expense) => <ExpenseRow expense={expense} />}
+        renderItem={(expense) => (
+          <ExpenseRow expense={expense} inProject={projectId !== undefined} />
+        )}
         empty={{ icon: ReceiptText, message: emptyMessage, action: !filter.value && add }}
       />
       {add && <AddButton {...add} />}

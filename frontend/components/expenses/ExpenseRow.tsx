@@ -12,18 +12,23 @@ import { dinars, dotted, firstName, shortDate } from '@/locales/format';
 
 const statusColors = { pending: 'warning', approved: 'primary', rejected: 'error' } as const;
 
+interface ExpenseRowProps {
+  expense: Expense;
+  /** The list is one project's, so the row need not name it. */
+  inProject: boolean;
+}
+
 export const ExpenseRow = memo(function ExpenseRow({
   expense,
-}: {
-  expense: Expense;
-}): ReactElement {
+  inProject,
+}: ExpenseRowProps): ReactElement {
   const { id, amount, category, spent_on, creator, project, files, status } = expense;
   return (
     <Row
       icon={ReceiptText}
       title={category}
       marks={files.length > 0 && <Icon icon={Paperclip} size={14} label={t('expenses.receipts')} />}
-      note={dotted(shortDate(spent_on), firstName(creator.name), project?.name)}
+      note={dotted(shortDate(spent_on), firstName(creator.name), !inProject && project?.name)}
       trailing={
         <View className="items-end">
           <Text variant="label" align="end">

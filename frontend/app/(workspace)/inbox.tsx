@@ -7,7 +7,7 @@ import { TabStrip } from '@/components/kit/TabStrip';
 import { useInbox } from '@/hooks/approvals/useInbox';
 import { t } from '@/locales';
 
-export default function ApprovalsScreen(): ReactElement {
+export default function InboxScreen(): ReactElement {
   const { list, filter, emptyMessage } = useInbox();
   return (
     <Screen title={t('approvals.title')}>
