@@ -10,7 +10,8 @@ const send = (bytes) => upload(agency.staff, { owner_type: 'none', bytes });
 const plain = (width, height, background) =>
   sharp({ create: { width, height, channels: 3, background } });
 
-// Both are stored on their side, red half first, and say that red belongs on top.
+// Both are stored on their side, red half first, and say that red belongs on top. The HEIC says
+// so as an iPhone's does, in its EXIF and in a rotation box.
 const sidewaysHeic = await readFile(new URL('../../test/pictures/sideways.heic', import.meta.url));
 const sidewaysJpeg = await plain(192, 128, 'blue')
   .composite([{ input: await plain(96, 128, 'red').png().toBuffer(), left: 0, top: 0 }])
