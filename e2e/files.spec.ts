@@ -5,7 +5,11 @@ import { button, expect, shown, test } from './fixtures';
 const MB = 1024 * 1024;
 const pdf = (name, buffer = samplePdf()) => ({ name, mimeType: 'application/pdf', buffer });
 const png = (name) => ({ name, mimeType: 'image/png', buffer: samplePng });
-const isUpload = (url) => url.pathname === '/files' && url.search === '';
+
+const onUpload = (page, handle) =>
+  page.route('**/files', (route) =>
+    route.request().method() === 'POST' ? handle(route) : route.continue(),
+  );
 
 async function pick(page, opener, ...files) {
   await button(page, opener).last().click();
@@ -109,9 +113,10 @@ test('an upload waits out being offline, and can be cancelled or tried again', a
   await expect(shown(page, 'This will upload when you are back online')).toHaveCount(2);
   await button(page, 'Cancel the upload of dropped.png').click();
 
-  await page.route(isUpload, (route) => route.abort(), { times: 1 });
+  await onUpload(page, (route) => route.abort());
   await page.context().setOffline(false);
   await expect(shown(page, 'The upload was interrupted')).toBeVisible();
+  await page.unrouteAll();
   await button(page, 'Upload kept.png again').click();
   await expect(page.getByTestId('file-grid').getByText('kept.png')).toBeVisible();
   expect(await agency.staff.list('/files')).toMatchObject([{ name: 'kept.png' }]);
@@ -124,7 +129,7 @@ test('a form is not saved without an attachment that is still on its way', async
   const page = await open(agency.staff, '/expenses/new');
   let release;
   const held = new Promise((resolve) => (release = resolve));
-  await page.route(isUpload, (route) => held.then(() => route.continue()));
+  await onUpload(page, (route) => held.then(() => route.continue()));
   await page.getByLabel(/^Amount/).fill('12.5');
   await page.getByLabel('Category').fill('Printing');
   await pick(page, 'Attach files', png('receipt.png'), pdf('page.pdf', Buffer.from('<html>')));
