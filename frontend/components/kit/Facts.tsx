@@ -24,7 +24,7 @@ export function Facts({ facts }: { facts: Fact[] }): ReactElement | null {
             {label}
           </Text>
           {typeof value === 'string' ? (
-            <Text selectable align="end" className="flex-1">
+            <Text selectable align="end" className="min-w-0 flex-1">
               {value}
             </Text>
           ) : (
