@@ -41,14 +41,18 @@ function Bars({ budgets, largest, width }: BarsProps): ReactElement {
   if (direction === 'rtl') bars.reverse();
   const between = width / budgets.length - 2 * BAR_WIDTH - BAR_GAP;
   return (
-    <Directed to="ltr" aria-hidden style={{ height: PLOT_HEIGHT, overflow: 'hidden' }}>
+    <Directed
+      to="ltr"
+      aria-hidden
+      style={{ height: PLOT_HEIGHT, overflow: 'hidden', paddingStart: between / 2 }}
+    >
       <BarChart
         data={bars.map((bar, index) => ({ ...bar, spacing: index % 2 ? between : BAR_GAP }))}
         width={width}
         height={PLOT_HEIGHT}
         maxValue={largest}
         barWidth={BAR_WIDTH}
-        initialSpacing={between / 2}
+        initialSpacing={0}
         endSpacing={0}
         barBorderTopLeftRadius={4}
         barBorderTopRightRadius={4}

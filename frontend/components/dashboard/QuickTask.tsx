@@ -27,7 +27,7 @@ export function QuickTask({ today, open, onOpenChange }: QuickTaskProps): ReactE
       <AddButton label={t('dashboard.quick.title')} onPress={() => onOpenChange(true)} />
       {open && (
         <Sheet title={t('dashboard.quick.title')} onClose={close}>
-          <View className="gap-2 px-4">
+          <View className="gap-2 px-4 pt-1">
             <TextField
               autoFocus
               control={form.control}

@@ -110,6 +110,8 @@ function When({ task, today }: Pick<TaskRowProps, 'task' | 'today'>): ReactEleme
 export const TaskRow = memoByValue(function TaskRow(props: TaskRowProps): ReactElement {
   const { task, today, actions, withAssignees } = props;
   const [rescheduling, setRescheduling] = useState(false);
+  // Alone at the end of a row, "Today" would only repeat its header.
+  const obvious = !withAssignees && task.status === 'open' && task.due_date === today;
   const movable = task.can.edit && task.status === 'open';
   return (
     <>
@@ -119,7 +121,7 @@ export const TaskRow = memoByValue(function TaskRow(props: TaskRowProps): ReactE
         before={<StatusCircle task={task} actions={actions} />}
         trailing={
           <>
-            <When task={task} today={today} />
+            {!obvious && <When task={task} today={today} />}
             {withAssignees && <Avatars people={task.assignees} size={26} />}
           </>
         }

@@ -2,7 +2,7 @@ import { newTask } from '@diwan/contract/tasks';
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import type * as z from 'zod';
-import { useCreateTask } from '@/data/tasks';
+import { useCreateTask, useUpdateTask } from '@/data/tasks';
 import { newId } from '@/device/ids';
 import { useSubmission, type Submission } from '@/forms/useSubmission';
 import { useAccount } from '@/hooks/shell/useAccount';
@@ -22,6 +22,7 @@ interface QuickTask extends Omit<Submission<Fields, Fields>, 'submit'> {
 export function useQuickTask(today: string, onDone: () => void): QuickTask {
   const me = useAccount();
   const { mutateAsync: create } = useCreateTask();
+  const { mutateAsync: update } = useUpdateTask();
   const blank = { title: '', due_date: today };
   const { submit, ...submission } = useSubmission(quickTask, blank);
   const [id, setId] = useState(newId);
@@ -39,7 +40,11 @@ export function useQuickTask(today: string, onDone: () => void): QuickTask {
     ...submission,
     add: () =>
       submit(async (fields) => {
-        await create({ ...fields, id, assignee_ids: [me.id] });
+        const saved = await create({ ...fields, id, assignee_ids: [me.id] });
+        // An earlier try may have arrived after all, without what has been changed since.
+        if (saved.title !== fields.title || saved.due_date !== fields.due_date) {
+          await update({ ...fields, id, version: saved.version });
+        }
         finish();
         toast(t('dashboard.quick.added'), {
           label: t('common.open'),
@@ -49,7 +54,8 @@ export function useQuickTask(today: string, onDone: () => void): QuickTask {
     expand() {
       const { title, due_date } = submission.form.getValues();
       finish();
-      router.push({ pathname: '/tasks/new', params: { title, ...(due_date && { due_date }) } });
+      const params = { title, mine: 'true', ...(due_date && { due_date }) };
+      router.push({ pathname: '/tasks/new', params });
     },
   };
 }
