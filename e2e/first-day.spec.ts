@@ -10,8 +10,8 @@ async function signIn(page, agency, email) {
     const texts = mails.filter(({ to }) => to === email).map(({ text }) => text);
     [code] = /\b\d{6}\b/.exec(texts.join('\n'));
   }).toPass();
-  // The sixth digit signs in.
   await page.getByLabel('Code', { exact: true }).fill(code);
+  await button(page, 'Sign in').click();
 }
 
 test('acceptance 1: a newly invited person signs in to zeros and prompts', async ({

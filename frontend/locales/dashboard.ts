@@ -13,6 +13,7 @@ export const dashboard = bilingual(
     sharedTasks: 'Open tasks shared with me',
     activeProjects: 'Active projects',
     awaiting: 'Awaiting my approval',
+    awaitingShort: 'To approve',
     seeAll: 'See all',
     budgets: {
       title: 'Budget and spent',
@@ -87,6 +88,7 @@ export const dashboard = bilingual(
     sharedTasks: 'المهام المفتوحة المشارَكة معي',
     activeProjects: 'المشاريع النشطة',
     awaiting: 'بانتظار موافقتي',
+    awaitingShort: 'للموافقة',
     seeAll: 'عرض الكل',
     budgets: {
       title: 'الميزانية والمصروف',

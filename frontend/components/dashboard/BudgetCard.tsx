@@ -5,9 +5,11 @@ import { View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
 import { Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { t } from '@/locales';
 import { BudgetChart } from './BudgetChart';
+import { BudgetLine } from './BudgetLine';
 import { CardHeading } from './CardHeading';
 
 function Legend({ label, ground }: { label: string; ground: string }): ReactElement {
@@ -40,18 +42,21 @@ function NoBudgets(): ReactElement {
 }
 
 export function BudgetCard({ budgets }: Pick<Dashboard, 'budgets'>): ReactElement {
-  const any = budgets.length > 0;
+  const { tight } = useRoom();
+  const charted = budgets.length > 0 && !tight;
   return (
-    <Card kind="hero" className="grow">
+    <Card kind="hero" className="grow pb-1.5">
       <CardHeading title={t('dashboard.budgets.title')}>
-        {any && (
+        {charted && (
           <View className="flex-row gap-3 pe-4">
             <Legend label={t('dashboard.budgets.budget')} ground="bg-outline" />
             <Legend label={t('dashboard.budgets.spent')} ground="bg-primary" />
           </View>
         )}
       </CardHeading>
-      {any ? <BudgetChart budgets={budgets} /> : <NoBudgets />}
+      {budgets.length === 0 && <NoBudgets />}
+      {charted && <BudgetChart budgets={budgets} />}
+      {tight && budgets.map((project) => <BudgetLine key={project.project_id} project={project} />)}
     </Card>
   );
 }

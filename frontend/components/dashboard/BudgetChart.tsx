@@ -1,6 +1,3 @@
-import type { Dashboard } from '@diwan/contract/dashboard';
-import { budgetUse } from '@diwan/contract/money';
-import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 // The package's index would bring all its other charts along.
@@ -9,24 +6,23 @@ import { Directed } from '@/components/kit/Directed';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { direction } from '@/device/direction';
-import { t } from '@/locales';
-import { dinars, listed } from '@/locales/format';
 import { usePalette } from '@/theme/usePalette';
-
-type Budgets = Dashboard['budgets'];
-type Budget = Budgets[number];
+import { standingOf, type Budget } from './budget-standing';
 
 const PLOT_HEIGHT = 76;
 const LABEL_HEIGHT = 18;
 const BAR_WIDTH = 16;
 const BAR_GAP = 3;
-const inks = { fine: 'primary', near: 'warning', over: 'error' } as const;
+const SHORTEST_BAR = 2;
 
-// Floats only size the bars; every figure that is read out is exact.
-const tallerOf = ({ budget, spent }: Budget): number => Math.max(Number(budget), Number(spent));
+/** Floats only size the bars. Any amount but zero shows, however large the others are. */
+function heightOf(amount: string, largest: number): number {
+  const height = (Number(amount) / largest) * PLOT_HEIGHT;
+  return height && Math.max(height, SHORTEST_BAR);
+}
 
 interface BarsProps {
-  budgets: Budgets;
+  budgets: Budget[];
   largest: number;
   width: number;
 }
@@ -34,9 +30,9 @@ interface BarsProps {
 /** The chart library breaks right to left, so it is laid out left to right with its data reversed. */
 function Bars({ budgets, largest, width }: BarsProps): ReactElement {
   const palette = usePalette();
-  const bars = budgets.flatMap(({ budget, spent }) => [
-    { value: Number(budget), frontColor: palette.outline },
-    { value: Number(spent), frontColor: palette[inks[budgetUse(budget, spent).level]] },
+  const bars = budgets.flatMap((project) => [
+    { value: heightOf(project.budget, largest), frontColor: palette.outline },
+    { value: heightOf(project.spent, largest), frontColor: palette[standingOf(project).ink] },
   ]);
   if (direction === 'rtl') bars.reverse();
   const between = width / budgets.length - 2 * BAR_WIDTH - BAR_GAP;
@@ -50,7 +46,7 @@ function Bars({ budgets, largest, width }: BarsProps): ReactElement {
         data={bars.map((bar, index) => ({ ...bar, spacing: index % 2 ? between : BAR_GAP }))}
         width={width}
         height={PLOT_HEIGHT}
-        maxValue={largest}
+        maxValue={PLOT_HEIGHT}
         barWidth={BAR_WIDTH}
         initialSpacing={0}
         endSpacing={0}
@@ -70,28 +66,17 @@ function Bars({ budgets, largest, width }: BarsProps): ReactElement {
 
 /** A project's share of the chart: its target, its labels and its text alternative. */
 function Column({ project, largest }: { project: Budget; largest: number }): ReactElement {
-  const { project_id, name, budget, spent } = project;
-  const { percent, level } = budgetUse(budget, spent);
-  const over = level === 'over';
-  const share = percent === null ? undefined : `${percent}%`;
-  const height = (tallerOf(project) / largest) * PLOT_HEIGHT;
+  const { name, budget, spent } = project;
+  const { over, share, sentence, open } = standingOf(project);
+  const height = Math.max(heightOf(budget, largest), heightOf(spent, largest));
   return (
-    <Tap
-      aria-label={listed([
-        t('dashboard.budgets.bar', { name, spent: dinars(spent), budget: dinars(budget) }),
-        share,
-        over && t('dashboard.budgets.over'),
-      ])}
-      onPress={() => router.push(`/projects/${project_id}`)}
-      className="flex-1"
-    >
+    <Tap aria-label={sentence} onPress={open} className="flex-1">
       <View className="justify-end" style={{ height: PLOT_HEIGHT + LABEL_HEIGHT }}>
         <Text
           variant={over ? 'captionStrong' : 'caption'}
           color={over ? 'error' : 'onSurfaceVariant'}
           align="center"
           numberOfLines={1}
-          maxFontSizeMultiplier={1.3}
           className="shrink-0"
         >
           {share ?? (over ? '!' : '–')}
@@ -107,11 +92,14 @@ function Column({ project, largest }: { project: Budget; largest: number }): Rea
   );
 }
 
-export function BudgetChart({ budgets }: { budgets: Budgets }): ReactElement {
+export function BudgetChart({ budgets }: { budgets: Budget[] }): ReactElement {
   const [width, setWidth] = useState(0);
-  const largest = Math.max(1, ...budgets.map(tallerOf));
+  const largest = Math.max(
+    1,
+    ...budgets.flatMap(({ budget, spent }) => [budget, spent].map(Number)),
+  );
   return (
-    <View className="grow justify-center px-2 pb-1.5">
+    <View className="grow justify-center px-2">
       <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
         <View className="absolute w-full" style={{ top: LABEL_HEIGHT }}>
           {width > 0 && <Bars budgets={budgets} largest={largest} width={width} />}

@@ -1,14 +1,12 @@
-import Stamp from 'lucide-react-native/icons/stamp';
 import type { ReactElement } from 'react';
 import { Prompt, type PromptProps } from '@/components/kit/Prompt';
 import { SectionHeader } from '@/components/kit/SectionHeader';
 import type { Entry } from '@/hooks/dashboard/entries';
 import type { TaskActions } from '@/hooks/tasks/useTaskActions';
-import { t } from '@/locales';
 import { ApprovalRow } from '../approvals/ApprovalRow';
 import { dueSection } from '../tasks/due';
 import { TaskRow } from '../tasks/TaskRow';
-import { showApprovals } from './links';
+import { AwaitingHeader } from './AwaitingHeader';
 
 interface EntryRowProps {
   entry: Entry;
@@ -20,14 +18,7 @@ interface EntryRowProps {
 export function EntryRow({ entry, today, actions, idle }: EntryRowProps): ReactElement {
   switch (entry.type) {
     case 'awaiting':
-      return (
-        <SectionHeader
-          title={t('dashboard.awaiting')}
-          icon={Stamp}
-          count={entry.count}
-          action={{ label: t('dashboard.seeAll'), onPress: showApprovals }}
-        />
-      );
+      return <AwaitingHeader count={entry.count} />;
     case 'approval':
       return <ApprovalRow approval={entry.approval} />;
     case 'group':

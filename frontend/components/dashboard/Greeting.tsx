@@ -6,6 +6,7 @@ import { useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { IconButton } from '@/components/kit/Button';
 import { Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { useGreeting } from '@/hooks/dashboard/useGreeting';
 import { t } from '@/locales';
 import { useConnection } from '@/stores/connection';
@@ -36,10 +37,12 @@ function RefreshButton({ reload }: Pick<GreetingProps, 'reload'>): ReactElement 
 }
 
 export function Greeting({ today, reload }: GreetingProps): ReactElement {
+  const { narrow, tight } = useRoom();
+  const variant = tight ? 'section' : narrow ? 'headline' : 'figure';
   return (
     <View className="flex-row items-center pb-1 pe-1 ps-4 pt-2">
       <View className="flex-1">
-        <Text role="heading" variant="figure" color="primary" numberOfLines={2}>
+        <Text role="heading" variant={variant} color="primary" numberOfLines={2}>
           {useGreeting()}
         </Text>
         <Text variant="note" color="onSurfaceVariant">

@@ -7,6 +7,7 @@ import { Card } from '@/components/kit/Card';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { tones } from '@/components/kit/tones';
+import { useRoom } from '@/components/kit/useRoom';
 import { t } from '@/locales';
 import { firstName } from '@/locales/format';
 import { CardHeading } from './CardHeading';
@@ -17,15 +18,22 @@ type Team = NonNullable<Dashboard['team']>;
 
 function Workload({ id, name, open, overdue }: Team['people'][number]): ReactElement {
   const { ground, ink } = tones[overdue > 0 ? 'error' : 'neutral'];
+  // At large text sizes each person gets a line in place of a column.
+  const { tight } = useRoom();
   return (
-    <View className="flex-1 justify-between px-0.5">
+    <View className={tight ? 'flex-row gap-2 px-2' : 'flex-1 justify-between px-0.5'}>
       <Tap
         aria-label={t('dashboard.team.openOf', { name, open })}
         onPress={() => showOpenTasks({ assignee_id: id })}
-        className="items-center"
+        className={clsx('items-center', tight && 'flex-1 flex-row gap-2')}
       >
-        <Avatar name={name} size={36} />
-        <Text variant="note" numberOfLines={1} align="center" className="w-full pt-0.5">
+        {!tight && <Avatar name={name} size={36} />}
+        <Text
+          variant={tight ? 'caption' : 'note'}
+          numberOfLines={1}
+          align={tight ? 'start' : 'center'}
+          className={tight ? 'flex-1' : 'w-full pt-0.5'}
+        >
           {firstName(name)}
         </Text>
         <Text variant="captionStrong" color="primary" align="center">
@@ -48,6 +56,7 @@ function Workload({ id, name, open, overdue }: Team['people'][number]): ReactEle
 }
 
 export function TeamCard({ team }: { team: Team }): ReactElement {
+  const { tight } = useRoom();
   return (
     <Card kind="hero" className="grow">
       <CardHeading title={t('dashboard.team.title')}>
@@ -64,7 +73,7 @@ export function TeamCard({ team }: { team: Team }): ReactElement {
             {t('dashboard.team.empty')}
           </Text>
         ) : (
-          <View className="flex-row">
+          <View className={tight ? 'flex-col' : 'flex-row'}>
             {team.people.map((person) => (
               <Workload key={person.id} {...person} />
             ))}

@@ -14,6 +14,7 @@ import { memoByValue } from '@/components/kit/memo-by-value';
 import { Row } from '@/components/kit/Row';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { useAccount } from '@/hooks/shell/useAccount';
 import type { TaskActions } from '@/hooks/tasks/useTaskActions';
 import { t } from '@/locales';
@@ -96,11 +97,7 @@ function When({ task, today }: Pick<TaskRowProps, 'task' | 'today'>): ReactEleme
     : task.due_date && dueLabel(task.due_date, today);
   if (!label) return null;
   return (
-    <Text
-      variant={late ? 'noteStrong' : 'note'}
-      color={late ? 'error' : 'onSurfaceVariant'}
-      align="end"
-    >
+    <Text variant={late ? 'noteStrong' : 'note'} color={late ? 'error' : 'onSurfaceVariant'}>
       {label}
     </Text>
   );
@@ -113,22 +110,32 @@ export const TaskRow = memoByValue(function TaskRow(props: TaskRowProps): ReactE
   // Alone at the end of a row, "Today" would only repeat its header.
   const obvious = !withAssignees && task.status === 'open' && task.due_date === today;
   const movable = task.can.edit && task.status === 'open';
+  // Where the title would be squeezed, all else goes under it.
+  const { narrow } = useRoom();
+  const marks = <Marks task={task} />;
+  const details = (
+    <>
+      {!obvious && <When task={task} today={today} />}
+      {withAssignees && <Avatars people={task.assignees} size={26} />}
+    </>
+  );
   return (
     <>
       <Row
         title={task.title}
-        marks={<Marks task={task} />}
+        marks={!narrow && marks}
         before={<StatusCircle task={task} actions={actions} />}
-        trailing={
-          <>
-            {!obvious && <When task={task} today={today} />}
-            {withAssignees && <Avatars people={task.assignees} size={26} />}
-          </>
-        }
+        trailing={!narrow && details}
         onPress={() => router.push(`/tasks/${task.id}`)}
         onLongPress={movable ? () => setRescheduling(true) : undefined}
       >
         <Whereabouts task={task} />
+        {narrow && (
+          <View className="flex-row flex-wrap items-center gap-x-2">
+            {details}
+            {marks}
+          </View>
+        )}
       </Row>
       {rescheduling && (
         <RescheduleSheet
