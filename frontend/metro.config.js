@@ -20,8 +20,8 @@ config.resolver.resolveRequest = (context, name, platform) => {
 };
 
 module.exports = withNativeWind(config, {
-  input: './theme/global.css',
-  configPath: './tailwind.config.ts',
+  input: require.resolve('./theme/global.css'),
+  configPath: require.resolve('./tailwind.config.ts'),
   inlineRem: 16,
   disableTypeScriptGeneration: true,
 });

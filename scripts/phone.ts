@@ -1,7 +1,7 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createRequire } from 'node:module';
 import { networkInterfaces } from 'node:os';
-import { fileURLToPath } from 'node:url';
 import { environment, frontend, root } from './shell';
 
 function lanAddress(): string | undefined {
@@ -25,7 +25,7 @@ const backend = spawn(process.execPath, ['--import', 'tsx', 'backend/src/cli.ts'
   env: { ...environment, HOST: '0.0.0.0', PUBLIC_URL: url },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
-const expoCli = fileURLToPath(import.meta.resolve('expo/bin/cli'));
+const expoCli = createRequire(`${frontend}/`).resolve('expo/bin/cli');
 const expo = spawn(process.execPath, [expoCli, 'start', '--dev-client', ...process.argv.slice(2)], {
   cwd: frontend,
   env: { ...environment, EXPO_PUBLIC_API_URL: url, REACT_NATIVE_PACKAGER_HOSTNAME: address },
