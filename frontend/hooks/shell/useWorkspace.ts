@@ -1,5 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useFreshAccount, useUpdateAccount } from '@/data/account';
 import { noteChange } from '@/data/changes';
 import { connectLive } from '@/data/live';
@@ -27,7 +27,12 @@ export function useWorkspace(token: string): void {
   const chosen = usePreferences((state) => state.chosen);
   const online = useConnection((state) => state.online);
   const { mutate: saveLook } = useUpdateAccount({ quiet: true });
+  const saveChosen = useEffectEvent(() => {
+    const { locale = account?.locale, theme = account?.theme } = chosen;
+    if (locale !== account?.locale || theme !== account?.theme) saveLook(chosen);
+  });
+  const reachable = online && account !== undefined;
   useEffect(() => {
-    if (online && (chosen.locale ?? chosen.theme)) saveLook(chosen);
-  }, [chosen, online, saveLook]);
+    if (reachable) saveChosen();
+  }, [chosen, reachable]);
 }
