@@ -21,7 +21,9 @@ const recipients = () =>
     .flatMap((mail) => mail.recipients)
     .sort();
 const jobs = (state) =>
-  agency.sql(`select id from pgboss.job where name = 'minutes' and state = any($1)`, [state]);
+  agency.sql(`select id from pgboss.job where name = 'minutes' and state::text = any($1::text[])`, [
+    state,
+  ]);
 const queueIsEmpty = () =>
   eventually(async () => expect(await jobs(['created', 'retry', 'active'])).toEqual([]));
 const someoneWaitsForRetry = () =>
