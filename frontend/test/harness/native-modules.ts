@@ -49,3 +49,9 @@ jest.mock(
 );
 
 jest.mock('react-native-webview', () => ({ WebView: 'WebView' }));
+
+jest.mock('@react-native-community/datetimepicker', () => ({
+  __esModule: true,
+  default: 'DateTimePicker',
+  DateTimePickerAndroid: { open: jest.fn(), dismiss: jest.fn() },
+}));
