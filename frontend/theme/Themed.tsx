@@ -5,8 +5,7 @@ import { useLayoutEffect, type PropsWithChildren, type ReactElement } from 'reac
 import { useColorScheme, View } from 'react-native';
 import {
   configureFonts,
-  MD3DarkTheme,
-  MD3LightTheme,
+  DefaultTheme as paper,
   ThemeProvider as PaperThemeProvider,
   type MD3Theme,
 } from 'react-native-paper';
@@ -29,12 +28,13 @@ const channels = (hex: string): string =>
 
 function looksOf(scheme: Scheme): Looks {
   const palette = palettes[scheme];
-  const paper = scheme === 'dark' ? MD3DarkTheme : MD3LightTheme;
   const router = scheme === 'dark' ? DarkTheme : DefaultTheme;
   const background = palette.surfaceContainerLow;
   return {
     paper: {
       ...paper,
+      // Importing Paper's dark theme would bring its whole index into the bundle.
+      dark: scheme === 'dark',
       roundness: 8,
       fonts: configureFonts({
         config: { fontFamily: fonts.regular, fontWeight: '400', letterSpacing: 0 },
