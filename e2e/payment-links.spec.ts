@@ -122,3 +122,16 @@ test('the screens say when no provider or gateway is connected', async ({ agency
     await expect(button(page, 'Send SMS')).toBeDisabled();
   });
 });
+
+test('a Share sheet that could not be downloaded says so, and opens on the next try', async ({
+  agency,
+  open,
+}) => {
+  const { id } = await createLink(agency.manager);
+  const page = await open(agency.manager, `/payment-links/${id}`);
+  await page.route('**/ShareSheet-*.js', (route) => route.abort(), { times: 1 });
+  await button(page, 'Share').click();
+  await expect(shown(page, 'Sharing could not be loaded')).toBeVisible();
+  await button(page, 'Share').click();
+  await expect(page.getByRole('img', { name: 'QR code of the link' })).toBeVisible();
+});

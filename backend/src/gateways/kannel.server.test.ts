@@ -10,7 +10,7 @@ import { createLink } from '../../test/payments';
 import { freePort } from '../../test/resources';
 import { sharedAgency } from '../../test/shared-agency';
 
-// Needs Debian's kannel and kannel-extras, and runs when TEST_KANNEL is set.
+// Needs Debian's kannel and kannel-extras.
 
 const agency = sharedAgency();
 const processes = [];

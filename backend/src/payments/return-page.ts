@@ -33,7 +33,7 @@ interface Outcome {
 const received = (figure: string): Outcome => ({
   title: { en: 'Payment received', ar: 'تم استلام الدفعة' },
   text: {
-    en: `Thank you. We received KWD ${figure}. You can close this page.`,
+    en: `Thank you. We received KWD\u00a0${figure}. You can close this page.`,
     ar: `شكرًا لك. استلمنا ${figure} د.ك، ويمكنك إغلاق هذه الصفحة.`,
   },
 });

@@ -91,7 +91,7 @@ it('stays active after a declined try, and thanks the payer only once paid', asy
   );
   expect(String(early.body)).toContain('Payment not confirmed');
 
-  expect(await tryAtCheckout(link, 'card')).toContain('We received KWD 12.500');
+  expect(await tryAtCheckout(link, 'card')).toContain('We received KWD\u00a012.500');
   expect(await reread(link)).toMatchObject({ status: 'paid', method: 'card' });
 });
 

@@ -1,7 +1,7 @@
 import type { PaymentLink } from '@diwan/contract/payment-links';
 import { isolate } from '@diwan/contract/wording';
 import QrCode from 'lucide-react-native/icons/qr-code';
-import { lazy, Suspense, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
@@ -14,9 +14,7 @@ import { currentLocale, t } from '@/locales';
 import { dinars, moment } from '@/locales/format';
 import { LinkStatusTag } from './LinkStatusTag';
 import { PayButton } from './PayButton';
-
-// Its animation, gesture and QR libraries would weigh on the web app's first load.
-const ShareSheet = lazy(() => import('./ShareSheet'));
+import { ShareSheetEntry } from './ShareSheetEntry';
 
 function factsOf(link: PaymentLink): Fact[] {
   const { status, method, paid_at, customer_mobile: mobile } = link;
@@ -73,11 +71,7 @@ export function LinkDetail({ link }: { link: PaymentLink }): ReactElement {
           </ScrollView>
         </Screen>
       </View>
-      {sharing && (
-        <Suspense>
-          <ShareSheet link={link} onClosed={() => setSharing(false)} />
-        </Suspense>
-      )}
+      {sharing && <ShareSheetEntry link={link} onClosed={() => setSharing(false)} />}
     </View>
   );
 }

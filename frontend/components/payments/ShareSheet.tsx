@@ -13,7 +13,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/kit/Button';
 import { Text } from '@/components/kit/Text';
 import { t } from '@/locales';
-import { usePalette } from '@/theme/usePalette';
 import { ShareOptions } from './ShareOptions';
 
 function Backdrop(props: BottomSheetBackdropProps): ReactElement {
@@ -28,16 +27,24 @@ function Backdrop(props: BottomSheetBackdropProps): ReactElement {
   );
 }
 
-interface ShareSheetProps {
+// The library's own handle and background announce themselves in English.
+function Handle(): ReactElement {
+  return <View className="my-2.5 h-1 w-8 self-center rounded-full bg-outline" />;
+}
+
+function Background(): ReactElement {
+  return <View className="absolute inset-0 rounded-t-hero bg-surface-container" />;
+}
+
+export interface ShareSheetProps {
   link: PaymentLink;
   onClosed: () => void;
 }
 
-export default function ShareSheet({ link, onClosed }: ShareSheetProps): ReactElement {
+export function ShareSheet({ link, onClosed }: ShareSheetProps): ReactElement {
   const sheet = useRef<BottomSheet>(null);
   const content = useRef<BottomSheetScrollViewMethods>(null);
   const { top, bottom } = useSafeAreaInsets();
-  const palette = usePalette();
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;
@@ -58,12 +65,14 @@ export default function ShareSheet({ link, onClosed }: ShareSheetProps): ReactEl
       <BottomSheet
         ref={sheet}
         accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
         topInset={top}
         enablePanDownToClose
         onClose={onClosed}
         backdropComponent={Backdrop}
-        backgroundStyle={{ backgroundColor: palette.surfaceContainer, borderRadius: 20 }}
-        handleIndicatorStyle={{ backgroundColor: palette.outline }}
+        backgroundComponent={Background}
+        handleComponent={Handle}
       >
         <BottomSheetScrollView
           ref={content}
