@@ -1,5 +1,6 @@
 import { join } from 'node:path';
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
 import { configure, render, screen, waitFor } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
@@ -24,6 +25,7 @@ function quit() {
   running = undefined;
   useSession.setState(useSession.getInitialState(), true);
   useConnection.setState(useConnection.getInitialState(), true);
+  onlineManager.setOnline(true);
 }
 
 /** Starts the app again with only what the phone has kept. */
