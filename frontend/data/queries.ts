@@ -11,6 +11,7 @@ import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { Loadable, PagedList } from '@/components/kit/loadable';
 import type { Topic } from './changes';
+import { failedWith } from './http';
 
 /** Its first part says which changes make the answer stale. */
 export type Key = readonly [Topic, ...unknown[]];
@@ -18,7 +19,12 @@ export type Key = readonly [Topic, ...unknown[]];
 const loadable = <Data>(
   query: Pick<UseQueryResult, 'error' | 'isPaused' | 'refetch'>,
   data: Data | undefined,
-): Loadable<Data> => ({ data, error: query.error, offline: query.isPaused, reload: query.refetch });
+): Loadable<Data> => ({
+  data,
+  error: query.error,
+  offline: query.isPaused || failedWith(query.error, 'offline'),
+  reload: query.refetch,
+});
 
 type ReadOptions<Data> = Pick<
   UseQueryOptions<Data, Error, Data, Key>,
