@@ -70,7 +70,7 @@ test('acceptance 6: minutes go out once the pending item is approved, to every p
 
   await button(page, 'View minutes').click();
   await expect(page.getByRole('heading', { name: 'minutes-2027-02-14.pdf' })).toBeVisible();
-  await expect(page.locator('canvas').first()).toBeVisible();
+  await expect(page.getByRole('figure').locator('canvas')).toContainText('Move the launch');
 });
 
 test('acceptance 6: minutes reach everyone when the mail server was down at first', async ({
