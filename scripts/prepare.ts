@@ -8,6 +8,6 @@ const installingHere = ['install', 'ci'].includes(command) && resolve(project) =
 
 if (!installingHere) {
   // `npm pack` prints the archive's name, and nothing else belongs on its standard output.
-  run('npm run -s prestart >&2');
+  run('npm run -s build:web >&2');
   run('npx tsdown >&2');
 }
