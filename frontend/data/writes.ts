@@ -23,6 +23,32 @@ interface Write<Input, Result> {
 
 export type Writer<Input, Result> = UseMutationResult<Result, Error, Input>;
 
+/** Cached answers that showed a write which was then refused. */
+const disproved = new WeakSet<object>();
+
+/** Applies a change to the cache, and answers with the way to take it back. */
+function showAtOnce(client: QueryClient, topics: Topic[], apply: () => void): () => void {
+  const loaded = topics.flatMap((topic) => {
+    void client.cancelQueries({
+      queryKey: [topic],
+      predicate: ({ state }) => state.data !== undefined,
+    });
+    return client.getQueriesData<object>({ queryKey: [topic] });
+  });
+  apply();
+  const changed = loaded.flatMap(([key, before]) => {
+    const after = client.getQueryData<object>(key);
+    return before && after && before !== after ? [{ key, before, after }] : [];
+  });
+  return () => {
+    for (const { key, before, after } of changed) {
+      disproved.add(after);
+      // Of two refused writes, the second must not bring the first one's effect back.
+      if (!disproved.has(before)) client.setQueryData(key, before);
+    }
+  };
+}
+
 /** Every write goes through here: blocked offline, and followed by a reload of what it touched. */
 export function useWrite<Input, Result>({
   kind,
@@ -39,19 +65,10 @@ export function useWrite<Input, Result>({
     scope: queue ? { id: queue } : undefined,
     onMutate(input) {
       requireOnline();
-      const before = (instant?.topics ?? []).flatMap((topic) => {
-        void client.cancelQueries({
-          queryKey: [topic],
-          predicate: ({ state }) => state.data !== undefined,
-        });
-        return client.getQueriesData({ queryKey: [topic] });
-      });
-      instant?.apply(client, input);
-      return before;
+      return instant && showAtOnce(client, instant.topics, () => instant.apply(client, input));
     },
     onSuccess: (result, input) => keep?.(client, result, input),
-    onError: (_error, _input, before) =>
-      before?.forEach(([key, data]) => client.setQueryData(key, data)),
+    onError: (_error, _input, takeBack) => takeBack?.(),
     onSettled: () => noteChange(client, kind, true),
   });
 }
