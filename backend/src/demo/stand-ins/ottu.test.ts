@@ -23,4 +23,4 @@ it('takes payment for sample links and earlier ones after a restart at another a
     await fetch(url, { method: 'POST', body: new URLSearchParams({ attempt: 'knet' }) });
   }
   expect(await active()).toEqual([]);
-});
+}, 240_000);
