@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import { File } from 'expo-file-system';
+import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import type { FileSource, PickedFile, PickOutcome } from './picked-file';
 
@@ -17,7 +17,10 @@ function picked(copy: File, name: string, mime = 'application/octet-stream'): Pi
     size: copy.size,
     // React Native streams a part with a `uri` from disk; the DOM's types know only Blob.
     part: { uri: copy.uri, name, type: mime } as unknown as Blob,
-    discard: () => void (copy.exists && copy.delete()),
+    discard() {
+      // Anything outside the app's cache is the person's own.
+      if (copy.uri.startsWith(Paths.cache.uri) && copy.exists) copy.delete();
+    },
   };
 }
 

@@ -3,14 +3,16 @@ import { Refusal } from '../core/refusal';
 import { decodeHeic } from './heic';
 
 sharp.block({ operation: ['VipsForeignLoadSvg'] });
+// Each cached operation and each thread holds on to memory of its own.
 sharp.cache(false);
+sharp.concurrency(1);
 
 const MEGAPIXEL = 1_000_000;
 const MOST_MEGAPIXELS = 120;
 /** Phones cannot draw much more than this. */
 const MOST_SHOWN_MEGAPIXELS = 17;
 const THUMBNAIL_SIDE = 640;
-const PICTURE_SIDE = 2560;
+const PICTURE_SIDE = 2048;
 const PATIENCE_SECONDS = 20;
 
 export const pictureTypes = { thumbnail: 'image/webp', picture: 'image/jpeg' } as const;
@@ -36,14 +38,17 @@ async function draw(path: string, header: Metadata): Promise<Pictures> {
       .resize(side, side, { fit: 'inside', withoutEnlargement: true })
       .timeout({ seconds: PATIENCE_SECONDS });
   const original = await decoded(path, header);
-  const thumbnail = await fitted(original.clone(), THUMBNAIL_SIDE).webp().toBuffer();
+  const thumbnailOf = (image: Sharp): Promise<Buffer> =>
+    fitted(image, THUMBNAIL_SIDE).webp().toBuffer();
   const modest = header.width * header.height <= MOST_SHOWN_MEGAPIXELS * MEGAPIXEL;
-  if (modest && shownEverywhere.has(header.format)) return { thumbnail };
+  if (modest && shownEverywhere.has(header.format)) {
+    return { thumbnail: await thumbnailOf(original) };
+  }
   const picture = await fitted(original, PICTURE_SIDE)
     .flatten({ background: 'white' })
     .jpeg({ quality: 85, optimiseCoding: false })
     .toBuffer();
-  return { thumbnail, picture };
+  return { picture, thumbnail: await thumbnailOf(sharp(picture)) };
 }
 
 // Images are decoded one at a time, which bounds the memory that uploads can take.

@@ -1,7 +1,7 @@
 import type { OwnerType } from '@diwan/contract/files';
-import { eq, isNull, sql, type SQL } from 'drizzle-orm';
+import { eq, isNull, sql, type Column, type SQL } from 'drizzle-orm';
 import { assetVisible, mayKeepAssets } from '../assets/policy';
-import { all, bool, either, exists } from '../core/database/json';
+import { all, bool, either, one, type Source } from '../core/database/json';
 import { isEmployee, isManager, type Subject } from '../core/viewer';
 import { expenseVisible, mayRecordExpenses } from '../expenses/policy';
 import { expenses } from '../expenses/tables';
@@ -18,14 +18,18 @@ export const unclaimed = sql<boolean>`(${files.owner_id} is null and ${files.own
 
 export const repliesWithTasks = sql`${taskResponses} join ${tasks} on ${tasks.id} = ${taskResponses.task_id}`;
 
+/** As a value it is one lookup for each file, where `exists` lets PostgreSQL hash every owner. */
+const ofOwner = (from: Source, id: Column, visible: SQL): SQL<boolean> =>
+  sql`${one(visible, from, eq(id, files.owner_id))} is true`;
+
 export function fileVisible(subject: Subject): SQL<boolean> {
   return sql`case when ${unclaimed} then ${eq(files.uploaded_by, subject.id)} else case ${files.owner_type}
     when 'none' then ${bool(isEmployee(subject))}
     when 'asset' then ${assetVisible(subject)}
-    when 'project' then ${exists(projects, all(eq(projects.id, files.owner_id), projectVisible(subject)))}
-    when 'expense' then ${exists(expenses, all(eq(expenses.id, files.owner_id), expenseVisible(subject)))}
-    when 'meeting' then ${exists(meetings, all(eq(meetings.id, files.owner_id), meetingVisible(subject)))}
-    when 'task_response' then ${exists(repliesWithTasks, all(eq(taskResponses.id, files.owner_id), taskVisible(subject)))}
+    when 'project' then ${ofOwner(projects, projects.id, projectVisible(subject))}
+    when 'expense' then ${ofOwner(expenses, expenses.id, expenseVisible(subject))}
+    when 'meeting' then ${ofOwner(meetings, meetings.id, meetingVisible(subject))}
+    when 'task_response' then ${ofOwner(repliesWithTasks, taskResponses.id, taskVisible(subject))}
   end end`;
 }
 

@@ -40,7 +40,7 @@ export const FileCard = memo(function FileCard({ file }: { file: StoredFile }): 
           <Text variant="noteStrong" numberOfLines={2}>
             {file.name}
           </Text>
-          <Text variant="note" color="onSurfaceVariant" numberOfLines={1}>
+          <Text variant="note" color="onSurfaceVariant">
             {dotted(sizeLabel(file.size_bytes), shortDate(file.created_at))}
           </Text>
         </View>

@@ -5,6 +5,7 @@ import type { Action } from '@/components/kit/Button';
 import { pickFiles } from '@/device/file-picker';
 import type { FileSource } from '@/device/picked-file';
 import { currentLocale, t } from '@/locales';
+import { currentSession } from '@/stores/session';
 import { toast } from '@/stores/toasts';
 import type { Uploads } from './useUploads';
 
@@ -28,6 +29,7 @@ export function useFilePicking({ room, add }: Pick<Uploads, 'room' | 'add'>): Fi
   }
 
   async function pick(source: FileSource): Promise<void> {
+    const token = currentSession()?.token;
     const outcome = await pickFiles(source, Number.isFinite(room) ? room : 0);
     if (outcome === 'denied') {
       return setProblem({
@@ -36,7 +38,10 @@ export function useFilePicking({ room, add }: Pick<Uploads, 'room' | 'add'>): Fi
       });
     }
     close();
-    add(outcome.slice(0, room));
+    // A session can end while the picker is open, and the next person must not inherit the files.
+    const taken = currentSession()?.token === token ? room : 0;
+    add(outcome.slice(0, taken));
+    outcome.slice(taken).forEach((file) => file.discard());
     if (outcome.length > room) sayFull();
   }
 
