@@ -4,7 +4,7 @@ export default {
   ignoreExportsUsedInFile: true,
   workspaces: {
     '.': {
-      entry: ['scripts/*.ts', '.dependency-cruiser.js'],
+      entry: ['scripts/*.ts'],
       vitest: { config: ['vitest.config.ts', 'vitest.servers.config.ts'] },
       ignoreDependencies: [
         // The minutes read these fonts' files by path.
