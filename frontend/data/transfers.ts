@@ -4,7 +4,7 @@ import type { PickedFile } from '@/device/picked-file';
 import { serverUrl } from '@/device/server-address';
 import type { ServerAddress } from '@/device/server-image';
 import { watchForStall } from '@/device/stall-watch';
-import { t } from '@/locales';
+import { currentLocale, t } from '@/locales';
 import { authorization, CallError, http } from './http';
 
 // Once the last byte has left, the network drains and the server draws a thumbnail.
@@ -68,5 +68,5 @@ export const receiveFile = (url: string, options: TransferOptions): Promise<Arra
 /** For the parts that fetch by themselves: pictures and the PDF viewer. */
 export const addressOf = (path: string): ServerAddress => ({
   uri: serverUrl + path,
-  headers: { ...authorization() },
+  headers: { ...authorization(), 'Accept-Language': currentLocale() },
 });
