@@ -1,12 +1,13 @@
 import type { StoredFile } from '@diwan/contract/files';
 import type { Page, PageQuery } from '@diwan/contract/paging';
 import contentDisposition from 'content-disposition';
-import { eq, not } from 'drizzle-orm';
+import { eq, not, sql } from 'drizzle-orm';
 import type { FastifyReply } from 'fastify';
 import type { Context } from '../core/context';
 import { all, columns, json, when } from '../core/database/json';
 import { readPage, readRecord, type Order } from '../core/database/paging';
 import { notFound } from '../core/refusal';
+import { isManager } from '../core/viewer';
 import type { FileStorage, Version } from '../gateways/storage';
 import { pictureTypes } from './pictures';
 import { fileVisible, unclaimed, withinReach } from './policy';
@@ -19,13 +20,12 @@ export function listFiles(
   { db, viewer }: Context,
   query: PageQuery & { project_id?: string },
 ): Promise<Page<StoredFile>> {
-  const where = all(
-    when(query.project_id, (id) => eq(files.project_id, id)),
-    not(unclaimed),
-    withinReach(viewer),
-    fileVisible(viewer),
-  );
-  return readPage(db, { select: fileView, from: files, where, order }, query);
+  const inProject = when(query.project_id, (id) => eq(files.project_id, id));
+  // Sorted first, so that visibility is judged only until the page is full.
+  const nearby = sql`(select * from ${files} where ${withinReach(viewer)} order by created_at desc, id desc) files`;
+  const from = isManager(viewer) ? files : nearby;
+  const where = all(inProject, not(unclaimed), fileVisible(viewer));
+  return readPage(db, { select: fileView, from, where, order }, query);
 }
 
 export const readFile = ({ db, viewer }: Context, id: string): Promise<StoredFile> =>
