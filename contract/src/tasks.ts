@@ -8,7 +8,6 @@ import type { Routes } from './route';
 /** Most urgent first, which is the order that lists use. */
 export const priorities = ['high', 'normal', 'low'] as const;
 const priority = z.enum(priorities);
-export type Priority = z.infer<typeof priority>;
 
 export const taskStatuses = ['open', 'closed'] as const;
 const taskStatus = z.enum(taskStatuses);

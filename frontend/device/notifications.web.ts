@@ -1,9 +1,9 @@
 import type { Notification } from '@diwan/contract/notifications';
 import { EventEmitter } from 'eventemitter3';
 import { t } from '@/locales';
-import { toast } from '@/stores/toasts';
+import { newsToast } from '@/stores/toasts';
 
-export { dismissToast as clearNotifications } from '@/stores/toasts';
+export { clearToasts as clearNotifications } from '@/stores/toasts';
 
 const taps = new EventEmitter<{ tap: [Notification] }>();
 
@@ -11,7 +11,7 @@ const taps = new EventEmitter<{ tap: [Notification] }>();
 export const askToNotify = (): Promise<void> => Promise.resolve();
 
 export function showNotification(alert: Notification): Promise<void> {
-  toast(alert.title, { label: t('common.open'), onPress: () => taps.emit('tap', alert) });
+  newsToast(alert.title, { label: t('common.open'), onPress: () => taps.emit('tap', alert) });
   return Promise.resolve();
 }
 

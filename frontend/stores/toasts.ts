@@ -8,15 +8,44 @@ export interface ToastAction {
 
 export const useToastShown = create<boolean>(() => false);
 
-export function toast(message: string, action?: ToastAction): void {
+let waitingNews: (() => void) | undefined;
+let answering = false;
+
+function show(message: string, action?: ToastAction): void {
   Toast.show({
     type: 'snack',
     text1: message,
     props: { action },
     visibilityTime: action ? 7000 : 4000,
     onShow: () => useToastShown.setState(true),
-    onHide: () => useToastShown.setState(false),
+    onHide() {
+      answering = false;
+      useToastShown.setState(false);
+      // The library is still hiding this one.
+      setTimeout(() => answering || waitingNews?.());
+    },
   });
 }
 
+/** Answers something that the person has just done. */
+export function toast(message: string, action?: ToastAction): void {
+  answering = action !== undefined;
+  show(message, action);
+}
+
+/** Tells of something that happened elsewhere. It waits for an Undo, and never takes its place. */
+export function newsToast(message: string, action?: ToastAction): void {
+  waitingNews = () => {
+    waitingNews = undefined;
+    show(message, action);
+  };
+  if (!answering) waitingNews();
+}
+
 export const dismissToast = (): void => Toast.hide();
+
+/** At sign-out, so that the next person reads none of it. */
+export function clearToasts(): void {
+  waitingNews = undefined;
+  dismissToast();
+}

@@ -1,6 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, View } from 'react-native';
 import { t } from '@/locales';
 import { usePalette } from '@/theme/usePalette';
@@ -21,13 +21,4 @@ export function Waiting({ error, offline, reload }: Loadable<unknown>): ReactEle
   if (!error) return <Spinner />;
   const action = { label: t('common.retry'), onPress: () => void reload() };
   return <Prompt icon={CircleAlert} message={error.message} action={action} />;
-}
-
-interface LoadedProps<Data> {
-  from: Loadable<Data>;
-  children: (data: Data) => ReactNode;
-}
-
-export function Loaded<Data>({ from, children }: LoadedProps<Data>): ReactNode {
-  return from.data === undefined ? <Waiting {...from} /> : children(from.data);
 }

@@ -4,7 +4,7 @@ import { useEffect } from 'react';
 import { loadApproval } from '@/data/decisions';
 import { liveEvents } from '@/data/live';
 import { useAccount } from '@/hooks/shell/useAccount';
-import { toast } from '@/stores/toasts';
+import { newsToast } from '@/stores/toasts';
 import { isSignedIn } from './useDecision';
 import { decidedFirst } from './wording';
 
@@ -12,7 +12,7 @@ async function tellWhoDecided(gone: Pick<Approval, 'kind' | 'id'>, myId: string)
   // A record that can no longer be read has nothing to tell.
   const record = await loadApproval(gone).catch(() => undefined);
   if (record?.decider && record.decider.id !== myId && isSignedIn(myId)) {
-    toast(decidedFirst(record));
+    newsToast(decidedFirst(record));
   }
 }
 

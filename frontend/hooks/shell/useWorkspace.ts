@@ -6,14 +6,14 @@ import { connectLive } from '@/data/live';
 import { keepAccount } from '@/data/session';
 import { useConnection } from '@/stores/connection';
 import { usePreferences } from '@/stores/preferences';
-import { dismissToast } from '@/stores/toasts';
+import { clearToasts } from '@/stores/toasts';
 import { useToday } from '@/stores/today';
 
 /** What runs for as long as someone is signed in. */
 export function useWorkspace(token: string): void {
   const client = useQueryClient();
   useEffect(() => connectLive(client, token), [client, token]);
-  useEffect(() => dismissToast, []);
+  useEffect(() => clearToasts, []);
 
   // What is overdue changes at midnight.
   const today = useToday();
