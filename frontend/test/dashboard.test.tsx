@@ -53,7 +53,7 @@ test('a long press moves a task, and the add button makes one', async () => {
   expect(await person.list('/tasks?mine=true')).toHaveLength(2);
 });
 
-test('it opens offline from what the phone kept, and closes nothing there', async () => {
+test('it opens offline from what the phone kept, and closes a task only once online', async () => {
   const person = await personWith('Proofs');
   await openApp(person);
   await waitFor(() => expect([...device.database.values()].join()).toContain('Proofs'));
@@ -64,6 +64,11 @@ test('it opens offline from what the phone kept, and closes nothing there', asyn
   fireEvent.press(await screen.findByLabelText('Close Proofs'));
   await screen.findByText(/^You are offline, so this was not sent/);
   expect(screen.getByLabelText('My open tasks: 1')).toBeOnTheScreen();
+
+  setNetwork(true);
+  await waitFor(() => expect(screen.queryByText('Offline')).not.toBeOnTheScreen());
+  fireEvent.press(screen.getByLabelText('Close Proofs'));
+  await waitFor(async () => expect(await statuses(person)).toEqual(['closed']));
 });
 
 test('a pull reloads it', async () => {

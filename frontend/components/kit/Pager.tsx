@@ -1,5 +1,5 @@
 import { clsx } from 'clsx';
-import { useRef, useState, type ReactElement } from 'react';
+import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { direction } from '@/device/direction';
 import { Directed } from './Directed';
@@ -57,6 +57,10 @@ export function Pager({ pages }: { pages: PagerPage[] }): ReactElement {
     direction === 'rtl' ? pages.length - 1 - index : index;
   const turnTo = (index: number, animated: boolean): void =>
     scroller.current?.scrollTo({ x: fromLeft(index) * width, animated });
+  const keepPage = (): void => turnTo(current, false);
+  // A browser ignores `contentOffset`, and would paint the last page first.
+  const onMount = useEffectEvent(keepPage);
+  useLayoutEffect(() => onMount(), []);
 
   return (
     <View className={clsx(pages.length === 1 && 'pb-2')}>
@@ -64,15 +68,13 @@ export function Pager({ pages }: { pages: PagerPage[] }): ReactElement {
         <ScrollView
           ref={scroller}
           horizontal
-          snapToInterval={width}
           pagingEnabled
-          decelerationRate="fast"
-          disableIntervalMomentum
+          contentOffset={{ x: fromLeft(0) * width, y: 0 }}
           showsHorizontalScrollIndicator={false}
           scrollEventThrottle={50}
           // A screen that is out of sight measures nothing.
           onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}
-          onContentSizeChange={() => turnTo(current, false)}
+          onContentSizeChange={keepPage}
           onScroll={({ nativeEvent: { contentOffset, layoutMeasurement } }) => {
             if (Math.abs(layoutMeasurement.width - width) < 1)
               setCurrent(fromLeft(Math.round(contentOffset.x / width)));
