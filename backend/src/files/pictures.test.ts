@@ -46,7 +46,7 @@ test('a HEIC gets an upright thumbnail, and a picture that browsers show', async
 test('an image too large for a phone to draw gets a smaller picture', async () => {
   const { id } = (await send(await plain(6000, 3000, 'red').jpeg().toBuffer())).body;
   expect(await describePicture(`/files/${id}/thumbnail`)).toEqual([640, 320, 'red', 'red']);
-  expect(await describePicture(`/files/${id}/picture`)).toEqual([2048, 1024, 'red', 'red']);
+  expect(await describePicture(`/files/${id}/picture`)).toEqual([1600, 800, 'red', 'red']);
 });
 
 test.each([

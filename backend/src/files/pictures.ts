@@ -12,7 +12,8 @@ const MOST_MEGAPIXELS = 120;
 /** Phones cannot draw much more than this. */
 const MOST_SHOWN_MEGAPIXELS = 17;
 const THUMBNAIL_SIDE = 640;
-const PICTURE_SIDE = 2048;
+/** Each thread keeps the memory that drawing took; at 2048 that came to twice as much. */
+const PICTURE_SIDE = 1600;
 const PATIENCE_SECONDS = 20;
 
 export const pictureTypes = { thumbnail: 'image/webp', picture: 'image/jpeg' } as const;
