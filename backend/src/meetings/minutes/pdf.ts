@@ -1,9 +1,9 @@
-import { readFile } from 'node:fs/promises';
+import { once } from 'node:events';
 import { createRequire } from 'node:module';
 import { join } from 'node:path';
+import { MessageChannel, Worker } from 'node:worker_threads';
 import type { Meeting } from '@diwan/contract/meetings';
 import type { Locale } from '@diwan/contract/wording';
-import type { NodeCompiler } from '@myriaddreamin/typst-ts-node-compiler';
 import { paths } from '../../core/paths';
 import { minutesContent } from './content';
 
@@ -14,25 +14,54 @@ const fonts = [
   '@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf',
 ];
 
-/** Typst remembers what it laid out for this many documents, which speeds up a mailing's copies. */
-const REMEMBERED = 3;
+// Typst remembers the layout of three documents, which speeds up a mailing's copies.
+const typesetting = `
+  const { parentPort, workerData: { typst, fonts, workspace } } = require('node:worker_threads');
+  const fontBlobs = fonts.map((font) => require('node:fs').readFileSync(font));
+  const compiler = require(typst).NodeCompiler.create({ workspace, fontArgs: [{ fontBlobs }] });
+  parentPort.on('message', ({ document, answer }) => {
+    answer.postMessage(compiler.pdf(document));
+    compiler.evictCache(3);
+  });`;
 
-async function loadCompiler(): Promise<NodeCompiler> {
-  const typst = await import('@myriaddreamin/typst-ts-node-compiler');
-  const { resolve } = createRequire(import.meta.url);
-  const fontBlobs = await Promise.all(fonts.map((font) => readFile(resolve(font))));
-  return typst.NodeCompiler.create({ workspace: paths.assets, fontArgs: [{ fontBlobs }] });
+interface Typesetter {
+  worker: Worker;
+  failed: AbortSignal;
 }
 
-let loaded: NodeCompiler | undefined;
+let running: Typesetter | undefined;
+
+/** Long minutes take seconds, which on the main thread would hold up every other request. */
+function startTypesetter(): Typesetter {
+  const { resolve } = createRequire(import.meta.url);
+  const workerData = {
+    typst: resolve('@myriaddreamin/typst-ts-node-compiler'),
+    fonts: fonts.map((font) => resolve(font)),
+    workspace: paths.assets,
+  };
+  const failure = new AbortController();
+  const worker = new Worker(typesetting, { eval: true, execArgv: [], workerData });
+  worker.once('error', (error) => {
+    running = undefined;
+    failure.abort(error);
+  });
+  worker.unref();
+  return { worker, failed: failure.signal };
+}
 
 /** The text reaches the template as JSON, so nothing that a person wrote is read as markup. */
 export async function minutesPdf(meeting: Meeting, locale: Locale): Promise<Buffer> {
-  const compiler = (loaded ??= await loadCompiler());
-  const pdf = compiler.pdf({
+  const { worker, failed } = (running ??= startTypesetter());
+  const document = {
     mainFilePath: join(paths.assets, 'minutes.typ'),
     inputs: { minutes: JSON.stringify(minutesContent(meeting, locale)) },
-  });
-  compiler.evictCache(REMEMBERED);
-  return pdf;
+  };
+  const { port1: asking, port2: answer } = new MessageChannel();
+  worker.postMessage({ document, answer }, [answer]);
+  try {
+    const [pdf] = (await once(asking, 'message', { signal: failed })) as [Uint8Array];
+    return Buffer.from(pdf);
+  } finally {
+    asking.close();
+  }
 }
