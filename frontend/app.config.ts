@@ -37,7 +37,7 @@ export default {
     'expo-image',
     ['expo-secure-store', { faceIDPermission: false }],
     'expo-sqlite',
-    'expo-notifications',
+    ['expo-notifications', { icon: './assets/notification.png', color: teal }],
     '@react-native-community/datetimepicker',
     [
       'expo-image-picker',

@@ -1,7 +1,7 @@
 CREATE TYPE "public"."asset_condition" AS ENUM('new', 'good', 'fair', 'broken', 'disposed');--> statement-breakpoint
 CREATE TYPE "public"."decision_status" AS ENUM('pending', 'approved', 'rejected');--> statement-breakpoint
 CREATE TYPE "public"."owner_type" AS ENUM('project', 'task_response', 'expense', 'asset', 'meeting', 'none');--> statement-breakpoint
-CREATE TYPE "public"."delivery" AS ENUM('waiting', 'refused', 'withheld', 'sent');--> statement-breakpoint
+CREATE TYPE "public"."delivery" AS ENUM('waiting', 'failed', 'refused', 'withheld', 'sent');--> statement-breakpoint
 CREATE TYPE "public"."meeting_status" AS ENUM('draft', 'sent');--> statement-breakpoint
 CREATE TYPE "public"."alert_type" AS ENUM('task_new', 'task_reply', 'task_status', 'item_new', 'minutes', 'expense_new', 'expense_decided', 'payment_paid');--> statement-breakpoint
 CREATE TYPE "public"."link_status" AS ENUM('active', 'paid', 'expired', 'cancelled', 'failed');--> statement-breakpoint
@@ -130,6 +130,7 @@ CREATE TABLE "notifications" (
 	"record_id" uuid NOT NULL,
 	"actor" text NOT NULL,
 	"subject" text NOT NULL,
+	"amount" numeric(12, 3),
 	"outcome" text,
 	"read" boolean DEFAULT false NOT NULL,
 	"created_at" timestamp with time zone DEFAULT clock_timestamp() NOT NULL

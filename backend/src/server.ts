@@ -74,9 +74,10 @@ export async function startServer(edition: Edition): Promise<Server> {
   try {
     const api = createApi(app, services, (request) => authenticate(services, request));
     for (const feature of [...features, ...edition.extraFeatures]) await feature(api);
-    await services.jobs.start();
+    await services.jobs.openQueues();
     await edition.prepare(services);
     await listen(app, settings);
+    await services.jobs.startWorking();
   } catch (error) {
     await stop();
     throw error;

@@ -28,6 +28,7 @@ export const account = z.object({
     'create_meeting',
     'see_expenses',
     'create_expense',
+    'decide_expenses',
     'see_assets',
     'create_asset',
     'see_payment_links',

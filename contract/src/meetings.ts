@@ -12,10 +12,10 @@ export const meetingStatuses = ['draft', 'sent'] as const;
 export type MeetingStatus = (typeof meetingStatuses)[number];
 
 /**
- * How far one recipient's minutes have got. The mail server `refused` the address, or they were
- * `withheld` from someone who is deactivated or no longer sees the meeting.
+ * How far one recipient's minutes have got. The mail server `failed` every try or `refused` the
+ * address, or they were `withheld` from someone who is deactivated or no longer sees the meeting.
  */
-export const deliveries = ['waiting', 'refused', 'withheld', 'sent'] as const;
+export const deliveries = ['waiting', 'failed', 'refused', 'withheld', 'sent'] as const;
 export type Delivery = (typeof deliveries)[number];
 
 const recipient = z.object({

@@ -1,6 +1,6 @@
 import { errorBody, type ErrorCode } from '@diwan/contract/errors';
 import type { AnswerOf, CallOf, Route } from '@diwan/contract/route';
-import { create, isAxiosError, isCancel, type AxiosRequestConfig } from 'axios';
+import { create, isAxiosError, isCancel, type AxiosError, type AxiosRequestConfig } from 'axios';
 import { serverUrl } from '@/device/server-address';
 import { currentLocale, t } from '@/locales';
 import { isOnline, setOnline } from '@/stores/connection';
@@ -31,11 +31,16 @@ export function authorization(): { Authorization?: string } {
   return session ? { Authorization: `Bearer ${session.token}` } : {};
 }
 
+function timedOut({ code, request }: AxiosError): boolean {
+  const sent = request as XMLHttpRequest | undefined;
+  // Android reports its own timeout as a network error with this text.
+  const onAndroid = !sent?.responseType && sent?.responseText === 'timeout';
+  return code === 'ECONNABORTED' || code === 'ETIMEDOUT' || onAndroid;
+}
+
 function explain(error: unknown): unknown {
   if (isCancel(error) || !isAxiosError(error)) return error;
-  if (error.code === 'ECONNABORTED' || error.code === 'ETIMEDOUT') {
-    return new CallError('timeout', t('common.timedOut'));
-  }
+  if (timedOut(error)) return new CallError('timeout', t('common.timedOut'));
   const { data: refusal } = errorBody.safeParse(error.response?.data);
   // No answer, or one from a proxy or a captive portal instead of Diwan.
   setOnline(refusal !== undefined);
@@ -43,7 +48,7 @@ function explain(error: unknown): unknown {
     const reading = error.config?.method === 'get';
     return new CallError(
       'offline',
-      t(reading ? 'common.offlineUnloaded' : 'common.offlineBlocked'),
+      t(reading ? 'common.offlineUnloaded' : 'common.connectionDropped'),
     );
   }
   // A late answer to an earlier session must not end the present one.

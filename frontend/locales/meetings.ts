@@ -36,6 +36,7 @@ export const meetings = bilingual(
     viewMinutes: 'View minutes',
     unsent: {
       waiting: 'Not sent yet to {{names}}. Diwan keeps trying for two days.',
+      failed: 'Not sent to {{names}}: the mail server could not be reached for two days.',
       refused: 'Not sent to {{names}}: the mail server refused the address.',
       withheld: 'Not sent to {{names}}: no access to this meeting any more.',
     },
@@ -83,6 +84,7 @@ export const meetings = bilingual(
     viewMinutes: 'عرض المحضر',
     unsent: {
       waiting: 'لم يُرسل بعد إلى {{names}}. تستمر المحاولة لمدة يومين.',
+      failed: 'لم يُرسل إلى {{names}}: تعذّر الوصول إلى خادم البريد لمدة يومين.',
       refused: 'لم يُرسل إلى {{names}}: رفض خادم البريد العنوان.',
       withheld: 'لم يُرسل إلى {{names}}: انتهت صلاحية الاطلاع على هذا الاجتماع.',
     },

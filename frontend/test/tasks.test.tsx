@@ -1,6 +1,8 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { DeviceEventEmitter, Linking } from 'react-native';
+import { DeviceEventEmitter, Linking, Platform } from 'react-native';
 import { agency, device, openApp, restartApp, setNetwork } from './harness';
+
+const tense = Platform.OS === 'ios' ? 'Will' : 'Did';
 
 const stored = () => [...device.database.values()].join();
 const replyBox = () => screen.findByLabelText('Write a reply');
@@ -21,7 +23,9 @@ test('a thread takes replies both ways, opens links and makes room for the keybo
   fireEvent.press(await screen.findByText('www.example.com/sizes'));
   expect(openURL).toHaveBeenCalledWith('https://www.example.com/sizes');
 
-  DeviceEventEmitter.emit('keyboardDidShow', { endCoordinates: { screenY: 500, height: 300 } });
+  DeviceEventEmitter.emit(`keyboard${tense}Show`, {
+    endCoordinates: { screenY: 500, height: 300 },
+  });
   await waitFor(() => expect(screen.queryByText('Close task')).toBeNull());
   expect(screen.getByRole('heading', { name: 'Proofs' })).toBeOnTheScreen();
   fireEvent.changeText(await replyBox(), 'Thanks');
@@ -29,7 +33,7 @@ test('a thread takes replies both ways, opens links and makes room for the keybo
   fireEvent.press(send);
   fireEvent.press(send);
   await waitFor(async () => expect(await replyBox()).toHaveDisplayValue(''));
-  DeviceEventEmitter.emit('keyboardDidHide', {});
+  DeviceEventEmitter.emit(`keyboard${tense}Hide`, {});
 
   await press('Close task');
   await screen.findByText(/closed the task/);

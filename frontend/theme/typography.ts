@@ -1,7 +1,7 @@
 import { BalooBhaijaan2_700Bold } from '@expo-google-fonts/baloo-bhaijaan-2/700Bold';
 import { IBMPlexSansArabic_400Regular } from '@expo-google-fonts/ibm-plex-sans-arabic/400Regular';
 import { IBMPlexSansArabic_600SemiBold } from '@expo-google-fonts/ibm-plex-sans-arabic/600SemiBold';
-import type { TextStyle } from 'react-native';
+import { Platform, type TextStyle } from 'react-native';
 
 export const fonts = { display: 'BalooBold', regular: 'PlexRegular', strong: 'PlexSemiBold' };
 
@@ -17,14 +17,23 @@ const face = (fontFamily: string, fontSize: number, lineHeight: number): TextSty
   lineHeight,
 });
 
+const BALOO_LINE = 1.72;
+
+/** iOS cuts a short line's tall letters off, so there the line is whole and the margins give way. */
+function displayFace(fontSize: number, lineHeight: number): TextStyle {
+  if (Platform.OS !== 'ios') return face(fonts.display, fontSize, lineHeight);
+  const whole = Math.ceil(fontSize * BALOO_LINE);
+  return { ...face(fonts.display, fontSize, whole), marginVertical: (lineHeight - whole) / 2 };
+}
+
 /** Line heights leave room for Arabic's tall letters and marks. */
 export const typeScale = {
-  wordmark: face(fonts.display, 56, 88),
-  hero: face(fonts.display, 36, 48),
-  display: face(fonts.display, 28, 44),
-  figure: face(fonts.display, 24, 34),
-  headline: face(fonts.display, 20, 32),
-  section: face(fonts.display, 17, 28),
+  wordmark: displayFace(56, 88),
+  hero: displayFace(36, 48),
+  display: displayFace(28, 44),
+  figure: displayFace(24, 34),
+  headline: displayFace(20, 32),
+  section: displayFace(17, 28),
   title: face(fonts.strong, 16, 24),
   body: face(fonts.regular, 15, 24),
   label: face(fonts.strong, 14, 22),

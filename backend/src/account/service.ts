@@ -6,7 +6,7 @@ import { bool, columns, json } from '../core/database/json';
 import { readRecord } from '../core/database/paging';
 import { announce } from '../core/signals';
 import type { Subject } from '../core/viewer';
-import { mayRecordExpenses } from '../expenses/policy';
+import { mayDecideExpenses, mayRecordExpenses } from '../expenses/policy';
 import { mayUploadFiles } from '../files/policy';
 import { mayOrganizeMeetings } from '../meetings/policy';
 import { alertTypesOf } from '../notifications/policy';
@@ -24,6 +24,7 @@ const abilitiesOf = (subject: Subject): Account['can'] => ({
   create_meeting: mayOrganizeMeetings(subject),
   see_expenses: mayRecordExpenses(subject),
   create_expense: mayRecordExpenses(subject),
+  decide_expenses: mayDecideExpenses(subject),
   see_assets: seesAssets(subject),
   create_asset: mayKeepAssets(subject),
   see_payment_links: seesPaymentLinks(subject),

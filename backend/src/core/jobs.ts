@@ -16,11 +16,12 @@ interface Answer {
   rows?: unknown[];
 }
 
-const retrying = { retryLimit: 15, retryDelay: 2, retryBackoff: true, expireInSeconds: 300 };
+const retrying = { retryLimit: 16, retryDelay: 2, retryBackoff: true, expireInSeconds: 300 };
 
 export class Jobs {
   readonly #boss: PgBoss;
   readonly #workers = new Map<string, string>();
+  readonly #queues: PgBoss.Queue[] = [];
   readonly #starters: (() => Promise<void>)[] = [];
   readonly #statements = new Set<Promise<unknown>>();
   #started = false;
@@ -36,13 +37,16 @@ export class Jobs {
   }
 
   /** Says what a job does. Call it while the server is being built. */
-  work<Data extends object>({ name, cron }: Job<Data>, run: (data: Data) => Promise<void>): void {
+  work<Data extends object>(
+    { name, cron }: Job<Data>,
+    run: (data: Data, lastTry: boolean) => Promise<void>,
+  ): void {
+    this.#queues.push({ name, ...(cron ? { retryLimit: 0 } : retrying) });
     this.#starters.push(async () => {
-      await this.#boss.createQueue(name, { name, ...(cron ? { retryLimit: 0 } : retrying) });
       if (cron) await this.#boss.schedule(name, cron);
-      const worker = await this.#boss.work<Data>(name, async (batch) => {
+      const worker = await this.#boss.work<Data>(name, { includeMetadata: true }, async (batch) => {
         try {
-          for (const { data } of batch) await run(data);
+          for (const job of batch) await run(job.data, job.retryCount >= job.retryLimit);
         } catch (error) {
           this.log.warn({ err: withoutValues(error), job: name }, 'A job failed');
           throw withoutValues(error);
@@ -62,8 +66,13 @@ export class Jobs {
     });
   }
 
-  async start(): Promise<void> {
+  /** After this, jobs can be added. */
+  async openQueues(): Promise<void> {
     await this.#boss.start();
+    for (const queue of this.#queues) await this.#boss.createQueue(queue.name, queue);
+  }
+
+  async startWorking(): Promise<void> {
     for (const start of this.#starters) await start();
     this.#started = true;
   }

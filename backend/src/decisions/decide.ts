@@ -4,6 +4,7 @@ import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { now } from '../core/database/columns';
 import { all, exists } from '../core/database/json';
+import { lockRow } from '../core/database/locks';
 import { permit, Refusal } from '../core/refusal';
 import { noDecision } from './tables';
 import { mayResetDecisions, type Decidable } from './views';
@@ -31,11 +32,6 @@ function alreadyDecided({ status, decider }: Decision): Refusal {
   );
 }
 
-/** Makes other decisions and edits of a record wait for the open transaction. */
-export async function lockRecord({ db }: Context, table: Decidable, id: string): Promise<void> {
-  await db.orm.select({ id: table.id }).from(table).where(eq(table.id, id)).for('no key update');
-}
-
 /**
  * Decides a pending record once, or resets it for a manager. Of two decisions, the second waits for
  * the first and is then told who made it. Resetting a pending record changes nothing.
@@ -47,7 +43,7 @@ export function decide<Decided extends Decision>(
   const { db, viewer } = context;
   const { table, id, verdict, reason, mayDecide } = deciding;
   return db.transaction(async () => {
-    await lockRecord(context, table, id);
+    await lockRow(db, table, id);
     const before = await deciding.read();
     if (verdict === 'reset') {
       permit(mayResetDecisions(viewer), {

@@ -27,7 +27,7 @@ it('records an expense once, and alerts the other managers once', async () => {
   });
   expect(await staff.list(`/expenses?project_id=${project.id}`)).toHaveLength(1);
   expect(await alertsAbout(admin, first)).toEqual([
-    'Dana Adel recorded an expense: Printing · 10.000',
+    'Dana Adel recorded an expense: Printing · KWD 10.000',
   ]);
   expect(await alertsAbout(manager, first)).toEqual([]);
   expect(await alertsAbout(staff, first)).toEqual([]);
@@ -107,7 +107,7 @@ it('makes a corrected expense pending again, and alerts both sides', async () =>
   const path = `/expenses/${expense.id}`;
   const { version } = await manager.act(`${path}/reject`, { reason: 'Too much' });
   expect(await alertsAbout(staff, expense)).toEqual([
-    'Dana Adel rejected your expense: Printing · 150.000',
+    'Dana Adel rejected your expense: Printing · KWD 150.000',
   ]);
   // An edit that began before the rejection must not wipe it unseen.
   expect((await staff.patch(path, { version: expense.version })).body.code).toBe('stale');
@@ -119,8 +119,8 @@ it('makes a corrected expense pending again, and alerts both sides', async () =>
     reason: null,
   });
   expect(await alertsAbout(manager, expense)).toEqual([
-    'Yousef Khaled recorded an expense: Printing · 90.000',
-    'Yousef Khaled recorded an expense: Printing · 150.000',
+    'Yousef Khaled recorded an expense: Printing · KWD 90.000',
+    'Yousef Khaled recorded an expense: Printing · KWD 150.000',
   ]);
 });
 

@@ -19,4 +19,7 @@ export const mayRecordExpenses = isEmployee;
 export const mayEditExpense = (subject: Subject): SQL<boolean> =>
   either(isManager(subject), eq(expenses.created_by, subject.id));
 
-export const mayDecideExpense = (subject: Subject): SQL<boolean> => bool(isManager(subject));
+export const mayDecideExpenses = isManager;
+
+export const mayDecideExpense = (subject: Subject): SQL<boolean> =>
+  bool(mayDecideExpenses(subject));

@@ -5,18 +5,18 @@ import type {
   ExpenseDecision,
   NewExpense,
 } from '@diwan/contract/expenses';
-import { groupThousands } from '@diwan/contract/money';
 import { roles } from '@diwan/contract/users';
 import { eq, inArray } from 'drizzle-orm';
 import { audienceOf } from '../access/audience';
 import type { Context } from '../core/context';
 import { createOnce } from '../core/create-once';
 import { all, exists } from '../core/database/json';
+import { lockRow } from '../core/database/locks';
 import { readRecord } from '../core/database/paging';
 import { permit, Refusal, stale } from '../core/refusal';
 import { announce } from '../core/signals';
 import { isManager } from '../core/viewer';
-import { decide, lockRecord } from '../decisions/decide';
+import { decide } from '../decisions/decide';
 import { noDecision } from '../decisions/tables';
 import { attach, replaceAttachments } from '../files/attachments';
 import { alert } from '../notifications/alert';
@@ -36,15 +36,14 @@ export const readExpense = ({ db, viewer }: Context, id: string): Promise<Expens
     id,
   });
 
-const subjectOf = ({ category, amount }: Cost): string => `${category} · ${groupThousands(amount)}`;
-
 const managerRoles = roles.filter((role) => isManager({ id: '', role }));
 
 const alertManagers = (context: Context, id: string, cost: Cost): Promise<void> =>
   alert(context, {
     type: 'expense_new',
     record_id: id,
-    subject: subjectOf(cost),
+    subject: cost.category,
+    amount: cost.amount,
     to: inArray(users.role, managerRoles),
   });
 
@@ -84,7 +83,7 @@ export function updateExpense(
 ): Promise<Expense> {
   const { db, viewer } = context;
   return db.transaction(async () => {
-    await lockRecord(context, expenses, id);
+    await lockRow(db, expenses, id);
     const before = await readExpense(context, id);
     permit(await db.read(exists(expenses, all(eq(expenses.id, id), mayEditExpense(viewer)))));
     if (before.status === 'approved') throw mustResetFirst();
@@ -136,7 +135,8 @@ export const decideExpense = (
         await alert(context, {
           type: 'expense_decided',
           record_id: id,
-          subject: subjectOf(before),
+          subject: before.category,
+          amount: before.amount,
           outcome: statusAfter[verdict],
           to: eq(users.id, before.created_by),
         });

@@ -68,7 +68,10 @@ const ownerRules = (viewer: Viewer): Record<Exclude<OwnerType, 'none'>, OwnerRul
     id: meetings.id,
     project: meetings.project_id,
     visible: meetingVisible(viewer),
-    open: either(isManager(viewer), takesPart(viewer, meetings.id)),
+    open: all(
+      eq(meetings.status, 'draft'),
+      either(isManager(viewer), takesPart(viewer, meetings.id)),
+    ),
   },
 });
 

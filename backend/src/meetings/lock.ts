@@ -1,8 +1,9 @@
 import type { MeetingStatus } from '@diwan/contract/meetings';
 import type { Wording } from '@diwan/contract/wording';
-import { eq, type SQL } from 'drizzle-orm';
+import type { SQL } from 'drizzle-orm';
 import type { Context, Services } from '../core/context';
 import { columns, json } from '../core/database/json';
+import { lockRow } from '../core/database/locks';
 import { readRecord } from '../core/database/paging';
 import { permit, Refusal } from '../core/refusal';
 import type { Subject } from '../core/viewer';
@@ -10,13 +11,8 @@ import { meetingVisible } from './policy';
 import { meetings } from './tables';
 
 /** Every change to a meeting or its items takes this first, so that they happen one at a time. */
-export async function lockMeeting({ db }: Services, id: string): Promise<void> {
-  await db.orm
-    .select({ id: meetings.id })
-    .from(meetings)
-    .where(eq(meetings.id, id))
-    .for('no key update');
-}
+export const lockMeeting = ({ db }: Services, id: string): Promise<void> =>
+  lockRow(db, meetings, id);
 
 interface Claimed {
   title: string;

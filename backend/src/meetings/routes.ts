@@ -33,5 +33,5 @@ export const meetingsFeature: Feature = ({ route, services }) => {
     route(itemRoutes[verdict], (context, { id, body }) => decideItem(context, id, verdict, body));
   }
 
-  services.jobs.work(minutesJob, (envelope) => mailMinutes(services, envelope));
+  services.jobs.work(minutesJob, (envelope, lastTry) => mailMinutes(services, envelope, lastTry));
 };

@@ -12,6 +12,7 @@ interface Alert {
   record_id: string;
   /** The record's own words, such as a task's title. */
   subject: string;
+  amount?: string;
   outcome?: Outcome;
   /** A condition on `users`. */
   to: SQL;

@@ -13,7 +13,7 @@ import { titleOf, type Happening } from './titles';
 
 const stored = json({
   ...columns(notifications, 'id', 'user_id', 'type', 'record_id', 'read', 'created_at'),
-  ...columns(notifications, 'actor', 'subject', 'outcome'),
+  ...columns(notifications, 'actor', 'subject', 'amount', 'outcome'),
 });
 
 const unread = sql`not ${notifications.read}`;

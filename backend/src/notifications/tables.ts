@@ -1,7 +1,7 @@
 import { alertType, type AlertType } from '@diwan/contract/notifications';
 import { sql } from 'drizzle-orm';
 import { boolean, index, pgEnum, pgTable, text, uuid } from 'drizzle-orm/pg-core';
-import { createdAt, primaryId } from '../core/database/columns';
+import { createdAt, dinars, primaryId } from '../core/database/columns';
 import { userId } from '../users/tables';
 
 export const alertTypeType = pgEnum('alert_type', alertType.options as [AlertType, ...AlertType[]]);
@@ -18,6 +18,7 @@ export const notifications = pgTable(
     record_id: uuid().notNull(),
     actor: text().notNull(),
     subject: text().notNull(),
+    amount: dinars(),
     outcome: text().$type<Outcome>(),
     read: boolean().notNull().default(false),
     created_at: createdAt(),

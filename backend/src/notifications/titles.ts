@@ -1,3 +1,4 @@
+import { groupThousands } from '@diwan/contract/money';
 import type { AlertType } from '@diwan/contract/notifications';
 import { isolate, type Locale, type Wording } from '@diwan/contract/wording';
 import type { Outcome } from './tables';
@@ -6,6 +7,7 @@ export interface Happening {
   type: AlertType;
   actor: string;
   subject: string;
+  amount: string | null;
   outcome: Outcome | null;
 }
 
@@ -35,5 +37,9 @@ function wording({ type, outcome }: Happening, who: string, what: string): Wordi
   }
 }
 
-export const titleOf = (happening: Happening, locale: Locale): string =>
-  wording(happening, isolate(happening.actor, locale), isolate(happening.subject, locale))[locale];
+export function titleOf(happening: Happening, locale: Locale): string {
+  const { actor, subject, amount } = happening;
+  const figure = amount && groupThousands(amount);
+  const price = figure ? { en: ` · KWD ${figure}`, ar: ` · ${figure} د.ك` }[locale] : '';
+  return wording(happening, isolate(actor, locale), isolate(subject, locale) + price)[locale];
+}

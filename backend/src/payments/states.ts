@@ -1,4 +1,3 @@
-import { groupThousands } from '@diwan/contract/money';
 import { eq, ne, type SQL } from 'drizzle-orm';
 import type { Services } from '../core/context';
 import { now } from '../core/database/columns';
@@ -69,7 +68,8 @@ export async function recordPayment(
       {
         type: 'payment_paid',
         record_id: link.id,
-        subject: `${CURRENCY} ${groupThousands(amount)} · ${link.description}`,
+        subject: link.description,
+        amount,
         to: eq(users.id, link.created_by),
       },
     );

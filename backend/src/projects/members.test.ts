@@ -78,3 +78,40 @@ it.each(['completed', 'cancelled'])('leaves tasks open when a project is %s', as
   expect(ended).toMatchObject({ status, task_counts: { open: 1 }, members: project.members });
   expect(await staff.read(`/tasks/${task.id}`)).toMatchObject({ status: 'open' });
 });
+
+it('notes a removal in the thread, and tells a removed client nothing of internal tasks', async () => {
+  const { manager, staff, client } = agency;
+  const project = await agency.project([staff, client]);
+  const task = await addTask(project, [staff]);
+  const live = await client.listen();
+  await manager.edit(`/projects/${project.id}`, { version: 1, member_ids: [] });
+  await live.hear({ kind: 'project', id: project.id });
+  live.close();
+
+  expect(JSON.stringify(live.events)).not.toContain(task.id);
+  expect(await manager.list(`/tasks/${task.id}/responses`)).toMatchObject([
+    { event: { type: 'reassigned', assignees: [] } },
+  ]);
+});
+
+it('reopens a task without an assignee who has left the project', async () => {
+  const { manager, staff } = agency;
+  const project = await agency.project([staff]);
+  const { id } = await addTask(project, [staff, manager]);
+  await manager.act(`/tasks/${id}/close`);
+  await manager.edit(`/projects/${project.id}`, { version: 1, member_ids: [] });
+  expect((await manager.read(`/tasks/${id}`)).assignees).toHaveLength(2);
+  expect(idsOf((await manager.act(`/tasks/${id}/reopen`)).assignees)).toEqual([manager.id]);
+});
+
+it('keeps the creator a member only while they are a manager', async () => {
+  const { admin } = agency;
+  const creator = await agency.hire('manager');
+  const { id } = await creator.create('/projects', { name: 'Expo', budget: '1' });
+  const kept = await admin.edit(`/projects/${id}`, { version: 1, member_ids: [] });
+  expect(idsOf(kept.members)).toEqual([creator.id]);
+
+  await admin.edit(`/users/${creator.id}`, { role: 'staff' });
+  await admin.edit(`/projects/${id}`, { version: 2, member_ids: [] });
+  expect((await creator.get(`/projects/${id}`)).status).toBe(404);
+});

@@ -5,6 +5,7 @@ import { all, among, count, json, many } from '../core/database/json';
 import { invalidField } from '../core/refusal';
 import { announce } from '../core/signals';
 import { meetingParticipants, meetings } from '../meetings/tables';
+import { dropFormerMembers } from '../tasks/assignment';
 import { taskAssignees, tasks } from '../tasks/tables';
 import { users } from '../users/tables';
 import { projectMembers } from './tables';
@@ -48,21 +49,7 @@ export async function removeMembers(
     .delete(projectMembers)
     .where(all(eq(projectMembers.project_id, projectId), among(projectMembers.user_id, ids)));
 
-  const left = await orm
-    .delete(taskAssignees)
-    .where(
-      all(
-        inArray(taskAssignees.task_id, openTasksOf(projectId)),
-        among(taskAssignees.user_id, ids),
-      ),
-    )
-    .returning({ id: taskAssignees.task_id });
-  const taskIds = [...new Set(left.map(({ id }) => id))];
-  await orm
-    .update(tasks)
-    .set({ version: sql`${tasks.version} + 1` })
-    .where(among(tasks.id, taskIds));
-  taskIds.forEach((id) => announce(context, 'task', id, ids));
+  await dropFormerMembers(context, eq(tasks.project_id, projectId));
 
   const drafts = orm
     .select({ id: meetings.id })

@@ -86,7 +86,14 @@ export function updateProject(
 
     const current = before.members.map((member) => member.id);
     const wanted = member_ids ?? current;
-    const removed = current.filter((each) => !wanted.includes(each) && each !== before.created_by);
+    const creator = before.members.find((member) => member.id === before.created_by);
+    // The creator stays a member for as long as they manage projects.
+    const keeper =
+      creator?.role &&
+      !creator.deactivated &&
+      mayManageProjects({ id: creator.id, role: creator.role }) &&
+      creator.id;
+    const removed = current.filter((each) => !wanted.includes(each) && each !== keeper);
     await removeMembers(context, id, removed);
     await addMembers(
       context,

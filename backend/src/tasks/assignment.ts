@@ -1,15 +1,22 @@
 import type { Task } from '@diwan/contract/tasks';
 import { isolate, type Wording } from '@diwan/contract/wording';
-import { eq, not, sql } from 'drizzle-orm';
+import { eq, isNotNull, not, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
-import { all, among, json, many, when } from '../core/database/json';
+import { all, among, exists, json, many, when } from '../core/database/json';
 import { invalidField } from '../core/refusal';
+import { announce } from '../core/signals';
+import { projectMembers } from '../projects/tables';
 import { userVisible } from '../users/policy';
 import { users } from '../users/tables';
+import { noteAssignees } from './history';
 import { assignable, type Placement } from './policy';
-import { taskAssignees } from './tables';
+import { taskAssignees, tasks } from './tables';
 
-function unassignable(name: string | undefined, { project_id }: Placement): Wording {
+function unassignable(
+  name: string | undefined,
+  { project_id }: Placement,
+  holdsIt: boolean,
+): Wording {
   const rule: Wording = project_id
     ? {
         en: 'Assignees must be active members of the project, and a client only of a shared task.',
@@ -20,6 +27,11 @@ function unassignable(name: string | undefined, { project_id }: Placement): Word
         ar: 'تُسند المهمة التي بلا مشروع إلى الموظفين النشطين فقط.',
       };
   if (name === undefined) return rule;
+  if (holdsIt)
+    return {
+      en: `Take ${isolate(name, 'en')} off the task first. ${rule.en}`,
+      ar: `أزل ${isolate(name, 'ar')} من المكلّفين أولًا. ${rule.ar}`,
+    };
   return {
     en: `${isolate(name, 'en')} cannot be assigned. ${rule.en}`,
     ar: `لا يمكن الإسناد إلى ${isolate(name, 'ar')}. ${rule.ar}`,
@@ -49,13 +61,15 @@ export async function checkPlacement(
     ),
   );
   const verdict = json({
+    id: users.id,
     name: sql<string | null>`case when ${userVisible(viewer)} then ${users.name} end`,
     fits: lapsed ? sql<boolean>`${assignable(placement)} or ${lapsed}` : assignable(placement),
   });
   const found = await db.read(many(verdict, users, among(users.id, ids)));
   const misfit = found.find(({ fits }) => !fits);
   if (misfit || found.length < ids.length) {
-    throw invalidField('assignee_ids', unassignable(misfit?.name ?? undefined, placement));
+    const holdsIt = before?.assignees.some(({ id }) => id === misfit?.id) ?? false;
+    throw invalidField('assignee_ids', unassignable(misfit?.name ?? undefined, placement, holdsIt));
   }
 }
 
@@ -69,4 +83,35 @@ export async function unassign({ db }: Context, taskId: string, ids: string[]): 
   await db.orm
     .delete(taskAssignees)
     .where(all(eq(taskAssignees.task_id, taskId), among(taskAssignees.user_id, ids)));
+}
+
+/** Takes whoever has left a project off its open tasks, of those that `which` picks. */
+export async function dropFormerMembers(context: Context, which: SQL): Promise<void> {
+  const { orm } = context.db;
+  const isMember = exists(
+    projectMembers,
+    all(
+      eq(projectMembers.project_id, tasks.project_id),
+      eq(projectMembers.user_id, taskAssignees.user_id),
+    ),
+  );
+  const lapsed = all(
+    eq(tasks.id, taskAssignees.task_id),
+    eq(tasks.status, 'open'),
+    isNotNull(tasks.project_id),
+    which,
+    not(isMember),
+  );
+  const left = await orm
+    .delete(taskAssignees)
+    .where(exists(tasks, lapsed))
+    .returning({ id: taskAssignees.task_id });
+  for (const id of new Set(left.map((each) => each.id))) {
+    await orm
+      .update(tasks)
+      .set({ version: sql`${tasks.version} + 1` })
+      .where(eq(tasks.id, id));
+    await noteAssignees(context, id);
+    announce(context, 'task', id);
+  }
 }

@@ -1,4 +1,3 @@
-import type { TaskEvent } from '@diwan/contract/responses';
 import type { NewTask, Task, TaskChanges, TaskStatus } from '@diwan/contract/tasks';
 import { eq, ne } from 'drizzle-orm';
 import { audienceOf } from '../access/audience';
@@ -6,25 +5,23 @@ import type { Context } from '../core/context';
 import { createOnce } from '../core/create-once';
 import { now } from '../core/database/columns';
 import { all, among, bool } from '../core/database/json';
+import { lockRow } from '../core/database/locks';
 import { readRecord } from '../core/database/paging';
 import { permit, stale } from '../core/refusal';
 import { announce } from '../core/signals';
 import { alert } from '../notifications/alert';
 import { requireProject } from '../projects/labels';
 import { users } from '../users/tables';
-import { assign, checkPlacement, unassign } from './assignment';
+import { assign, checkPlacement, dropFormerMembers, unassign } from './assignment';
+import { noteAssignees, noteInThread } from './history';
 import { mayCreateTasks, taskVisible, type Placement } from './policy';
-import { taskResponses, tasks } from './tables';
+import { tasks } from './tables';
 import { taskView } from './views';
 
 export const readTask = ({ db, viewer }: Context, id: string): Promise<Task> =>
   readRecord(db, { select: taskView(viewer), from: tasks, visible: taskVisible(viewer), id });
 
 const assigneeIds = (task: Task): string[] => task.assignees.map(({ id }) => id);
-
-async function noteInThread({ db, viewer }: Context, id: string, event: TaskEvent): Promise<void> {
-  await db.orm.insert(taskResponses).values({ task_id: id, author_id: viewer.id, event });
-}
 
 const alertAssignees = (
   context: Context,
@@ -65,7 +62,7 @@ export function updateTask(context: Context, id: string, changes: TaskChanges): 
   const { db, viewer } = context;
   const { version, assignee_ids, ...fields } = changes;
   return db.transaction(async () => {
-    await db.orm.select({ id: tasks.id }).from(tasks).where(eq(tasks.id, id)).for('no key update');
+    await lockRow(db, tasks, id);
     const before = await readTask(context, id);
     permit(before.can.edit);
     if (version !== before.version) throw stale();
@@ -92,10 +89,7 @@ export function updateTask(context: Context, id: string, changes: TaskChanges): 
       visible: bool(true),
       id,
     });
-    if (added.length + removed.length > 0) {
-      const assignees = after.assignees.map((each) => ({ id: each.id, name: each.name }));
-      await noteInThread(context, id, { type: 'reassigned', assignees });
-    }
+    if (added.length + removed.length > 0) await noteAssignees(context, id);
     if (after.due_date !== before.due_date) {
       await noteInThread(context, id, { type: 'rescheduled', due_date: after.due_date });
     }
@@ -123,6 +117,7 @@ export function setTaskStatus(context: Context, id: string, status: TaskStatus):
       const outcome = status === 'closed' ? 'closed' : 'reopened';
       const to = among(users.id, [task.created_by, ...assigneeIds(task)]);
       await noteInThread(context, id, { type: outcome });
+      if (status === 'open') await dropFormerMembers(context, eq(tasks.id, id));
       await alert(context, {
         type: 'task_status',
         record_id: id,

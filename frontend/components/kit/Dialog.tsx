@@ -25,7 +25,13 @@ export function QuestionDialog(): ReactElement | null {
       <Dialog
         visible
         onDismiss={() => answer(false)}
-        style={{ backgroundColor, borderRadius: 20, maxHeight: '80%' }}
+        style={{
+          backgroundColor,
+          borderRadius: 20,
+          flexShrink: 1,
+          maxHeight: '100%',
+          marginVertical: 44,
+        }}
       >
         <View
           role="alertdialog"

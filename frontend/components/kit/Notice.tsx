@@ -4,6 +4,7 @@ import { View } from 'react-native';
 import { Button, type Action } from './Button';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
+import { useAnnouncement } from './useAnnouncement';
 
 interface NoticeProps {
   /** Without one, nothing shows. */
@@ -13,6 +14,7 @@ interface NoticeProps {
 }
 
 export function Notice({ message, tone = 'secondary', action }: NoticeProps): ReactElement | null {
+  useAnnouncement(tone === 'error' && message);
   if (!message) return null;
   const { ground, ink } = tones[tone];
   return (

@@ -76,7 +76,7 @@ export function RecordList<Item extends { id: string }>(
         contentContainerStyle={{ flexGrow: 1, paddingBottom: 88 }}
         refreshControl={
           <RefreshControl
-            refreshing={pulled}
+            refreshing={pulled && !offline}
             enabled={!offline}
             onRefresh={refresh}
             tintColor={palette.primary}

@@ -10,6 +10,7 @@ import { IconButton } from './Button';
 import { Icon } from './Icon';
 import { goBack } from './navigation';
 import { Text } from './Text';
+import { useBottomInset } from './useKeyboardShown';
 
 function OfflineBanner(): ReactElement | null {
   if (useConnection((state) => state.online)) return null;
@@ -40,7 +41,8 @@ interface ScreenProps extends PropsWithChildren {
 }
 
 export function Screen({ title, tab, actions, children }: ScreenProps): ReactElement {
-  const { top, bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   return (
     <View
       role="main"

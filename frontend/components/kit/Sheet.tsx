@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/locales';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
+import { useBottomInset } from './useKeyboardShown';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -20,7 +21,8 @@ interface SheetProps extends PropsWithChildren {
  * child component, since the portal draws its parent's state a moment late.
  */
 export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElement {
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
+  const bottom = useBottomInset();
   useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
@@ -28,8 +30,13 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElem
         visible
         onDismiss={onClose}
         overlayAccessibilityLabel={t('common.close')}
-        style={{ justifyContent: 'flex-end', marginBottom: 0 }}
-        contentContainerStyle={{ maxHeight: '88%', height: tall ? '88%' : undefined }}
+        style={{ justifyContent: 'flex-end', marginTop: top + 64, marginBottom: 0 }}
+        // On iOS Paper takes any smaller percentage of the panel's own height.
+        contentContainerStyle={{
+          flexShrink: 1,
+          maxHeight: '100%',
+          height: tall ? '100%' : undefined,
+        }}
       >
         <View
           role="dialog"

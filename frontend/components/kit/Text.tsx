@@ -54,8 +54,9 @@ export function inputScript(script: Direction): TextStyle {
 
 /** What a person wrote. */
 export function Paragraph({ children, ...rest }: TextProps & { children: string }): ReactElement {
+  // Android ignores a line limit on selectable text.
   return (
-    <Text selectable align={alignmentOf(children)} {...rest}>
+    <Text selectable={rest.numberOfLines === undefined} align={alignmentOf(children)} {...rest}>
       {children}
     </Text>
   );

@@ -40,6 +40,7 @@ export function useSending({ id, items, can }: Meeting): Sending {
 const unsentTones = [
   ['refused', 'error'],
   ['waiting', 'warning'],
+  ['failed', 'error'],
   ['withheld', 'neutral'],
 ] as const;
 

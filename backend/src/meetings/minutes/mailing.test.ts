@@ -3,6 +3,7 @@ import { openAgency } from '../../../test/agency';
 import { mailServer } from '../../../test/mail-server';
 import { addItem, alertsOf, organize } from '../../../test/meetings';
 import { pdfPages } from '../../../test/pdf-text';
+import { upload } from '../../../test/uploads';
 
 let agency, smtp;
 beforeEach(async () => {
@@ -106,4 +107,22 @@ it('drops waiting mail when a reset returns the meeting to draft, and sends the 
   await queueIsEmpty();
   expect(recipients()).toEqual([manager.email]);
   expect((await pdfPages(smtp.minutes()[0].attachments[0].content))[0]).toContain('Rejected');
+});
+
+it('stops promising the minutes once the retries have run out', async () => {
+  const meeting = await organize(agency.manager);
+  await agency.manager.act(`/meetings/${meeting.id}/finalize`);
+  await someoneWaitsForRetry();
+  await eventually(async () => {
+    await agency.sql(
+      `update pgboss.job set retry_count = retry_limit - 1, start_after = now() where name = 'minutes' and state = 'retry'`,
+    );
+    expect(await unsentOf(meeting)).toMatchObject([{ delivery: 'failed' }]);
+  });
+});
+
+it('takes no new file on a sent meeting', async () => {
+  const { id } = await organize(agency.manager);
+  await agency.manager.act(`/meetings/${id}/finalize`);
+  expect((await upload(agency.manager, { owner_type: 'meeting', owner_id: id })).status).toBe(403);
 });

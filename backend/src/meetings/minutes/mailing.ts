@@ -67,11 +67,18 @@ async function deliver(services: Services, envelope: Envelope, seat: Seat): Prom
 }
 
 /** Mails one recipient. A failure leaves them waiting, and the queue tries again. */
-export async function mailMinutes(services: Services, envelope: Envelope): Promise<void> {
+export async function mailMinutes(
+  services: Services,
+  envelope: Envelope,
+  lastTry: boolean,
+): Promise<void> {
   const { db } = services;
   const [seat] = await db.orm.select().from(seats).where(stillDue(envelope));
   if (!seat) return;
-  const delivery = await deliver(services, envelope, seat);
+  const delivery = await deliver(services, envelope, seat).catch((error: unknown) => {
+    if (lastTry) return 'failed' as const;
+    throw error;
+  });
   await db.transaction(async () => {
     await db.orm.update(seats).set({ delivery }).where(stillDue(envelope));
     announce(services, 'meeting', seat.meeting_id);

@@ -1,6 +1,7 @@
 import { directionOf } from '@diwan/contract/wording';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { TextInput, type TextInputProps } from 'react-native-paper';
 import { direction } from '@/device/direction';
 import { t } from '@/locales';
@@ -10,12 +11,19 @@ import { FieldFrame, type FieldProps } from './field';
 
 const verbatim = { autoCapitalize: 'none', autoCorrect: false } as const;
 
+const ios = Platform.OS === 'ios';
+
+// iOS brings a focused field into view only if the field does not scroll by itself.
+const severalLines = ios
+  ? { multiline: true, scrollEnabled: false }
+  : { multiline: true, numberOfLines: 4 };
+
 const kinds = {
   line: {},
-  paragraphs: { multiline: true, numberOfLines: 4 },
+  paragraphs: severalLines,
   email: { ...verbatim, inputMode: 'email', autoComplete: 'email' },
   code: { ...verbatim, inputMode: 'numeric', autoComplete: 'one-time-code' },
-  emails: { ...verbatim, inputMode: 'email', multiline: true, numberOfLines: 3 },
+  emails: { ...verbatim, inputMode: 'email', ...severalLines },
   count: { ...verbatim, inputMode: 'numeric' },
   phone: { ...verbatim, inputMode: 'tel', autoComplete: 'off' },
   amount: { ...verbatim, inputMode: 'decimal', placeholder: '0.000' },
@@ -38,6 +46,7 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
   } = useController({ control, name });
   const typed = String(value ?? '');
   const prose = kind === 'line' || kind === 'paragraphs';
+  const multiline = 'multiline' in kinds[kind];
   const script = prose ? (directionOf(typed) ?? direction) : 'ltr';
   return (
     <FieldFrame
@@ -57,8 +66,12 @@ export function TextField<Values extends FieldValues>(props: TextFieldProps<Valu
         value={typed}
         onChangeText={(text) => onChange(mask ? mask(text) : text)}
         onBlur={onBlur}
-        style={{ backgroundColor: usePalette().surfaceContainerHigh, lineHeight: 26 }}
-        contentStyle={[inputScript(script), kind === 'paragraphs' && { minHeight: 104 }]}
+        // Arabic labels need the taller line, but on iOS it makes a one-line field wrap.
+        style={{
+          backgroundColor: usePalette().surfaceContainerHigh,
+          lineHeight: ios && !multiline ? undefined : 26,
+        }}
+        contentStyle={[inputScript(script), multiline && { minHeight: 104 }]}
       />
     </FieldFrame>
   );

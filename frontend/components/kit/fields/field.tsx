@@ -5,6 +5,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
+import { useAnnouncement } from '../useAnnouncement';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
@@ -22,6 +23,7 @@ interface FieldFrameProps extends PropsWithChildren {
 
 /** A field with its error or hint, and its counter, below it. */
 export function FieldFrame({ error, hint, counter, children }: FieldFrameProps): ReactElement {
+  useAnnouncement(error);
   return (
     <View>
       {children}
