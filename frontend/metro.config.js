@@ -6,6 +6,11 @@ const config = getDefaultConfig(__dirname);
 // pdf.js decodes JPEG 2000 pictures with WebAssembly.
 config.resolver.assetExts.push('wasm');
 
+// A module runs when it is first used, so the first screen does not wait for all the others.
+config.transformer.getTransformOptions = async () => ({
+  transform: { experimentalImportSupport: true, inlineRequires: true },
+});
+
 config.resolver.resolveRequest = (context, name, platform) => {
   const from = context.originModulePath.replaceAll('\\', '/');
   // zod's own messages are never shown, and weigh 0.3 MB.
