@@ -1,5 +1,6 @@
 import { spend } from '../backend/test/expenses';
 import { button, expect, shown, test } from './fixtures';
+import { saveUnanswered } from './unanswered';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 const figure = (page, name) => page.getByRole('group', { name });
@@ -115,4 +116,18 @@ test('a manager resets an approved expense, and an edit that lost a race keeps b
   await button(page, 'Save').click();
   await expect(shown(page, 'KWD 175.000')).toBeVisible();
   expect(await staff.read(path)).toMatchObject({ amount: '175.000', vendor: 'Dhow' });
+});
+
+test('an expense corrected after a lost answer is saved once, as last typed', async ({
+  agency,
+  open,
+}) => {
+  const page = await open(agency.staff, '/expenses/new');
+  await field(page, 'Amount').fill('125');
+  await field(page, 'Category').fill('Courier');
+  await saveUnanswered(page, `${agency.url}/expenses`);
+  await field(page, 'Amount').fill('12.5');
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Saved$/)).toBeVisible();
+  expect(await agency.staff.list('/expenses')).toMatchObject([{ amount: '12.500' }]);
 });

@@ -2,6 +2,7 @@ import jsQR from 'jsqr';
 import sharp from 'sharp';
 import { createLink, whileDown, whileUnconfigured } from '../backend/test/payments';
 import { button, expect, shown, test } from './fixtures';
+import { saveUnanswered } from './unanswered';
 
 async function scan(page) {
   const picture = sharp(await page.screenshot()).ensureAlpha();
@@ -134,4 +135,40 @@ test('a Share sheet that could not be downloaded says so, and opens on the next 
   await expect(shown(page, 'Sharing could not be loaded')).toBeVisible();
   await button(page, 'Share').click();
   await expect(page.getByRole('img', { name: 'QR code of the link' })).toBeVisible();
+});
+
+test('a link corrected after a lost answer replaces the one that was made', async ({
+  agency,
+  open,
+}) => {
+  const page = await open(agency.manager, '/payment-links/new');
+  await fillForm(page, '125');
+  await saveUnanswered(page, `${agency.url}/payment-links`, 'Create link');
+  await page.getByLabel('Amount').fill('12.5');
+  await button(page, 'Create link').click();
+
+  await expect(page.getByRole('dialog', { name: 'Share the link' })).toBeVisible();
+  const links = await agency.manager.list('/payment-links');
+  expect(links).toMatchObject([
+    { amount: '12.500', status: 'active' },
+    { amount: '125.000', status: 'cancelled' },
+  ]);
+  await expect.poll(() => scan(page)).toBe(links[0].url);
+});
+
+test('a link corrected after a try that never arrived is the only one', async ({
+  agency,
+  open,
+}) => {
+  const page = await open(agency.manager, '/payment-links/new');
+  await fillForm(page, '125');
+  await saveUnanswered(page, `${agency.url}/payment-links`, 'Create link', { arrives: false });
+  await page.getByLabel('Amount').fill('12.5');
+  await page.getByLabel('Expires after').fill('3');
+  await button(page, 'Create link').click();
+
+  await expect(page.getByRole('dialog', { name: 'Share the link' })).toBeVisible();
+  expect(await agency.manager.list('/payment-links')).toMatchObject([
+    { amount: '12.500', status: 'active' },
+  ]);
 });

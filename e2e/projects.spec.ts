@@ -1,4 +1,5 @@
 import { button, expect, shown, test } from './fixtures';
+import { saveUnanswered } from './unanswered';
 
 const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
@@ -186,4 +187,59 @@ test('acceptance 10: a client has no expenses or assets, and only their projects
 
   await manager.edit(`/projects/${theirs.id}`, { member_ids: [staff.id], version: 1 });
   await expect(shown(page, 'Coffee rebrand')).toHaveCount(0);
+});
+
+test('a project corrected after a lost answer is saved once, as last typed', async ({
+  agency,
+  open,
+}) => {
+  const { manager, client } = agency;
+  const page = await open(manager, '/projects/new');
+  await page.getByLabel('Name').fill('Expo');
+  await page.getByRole('textbox', { name: 'Budget' }).fill('100');
+  await saveUnanswered(page, `${agency.url}/projects?*`);
+  await page.getByLabel('Name').fill('Expo booth');
+  await pick(page, 'Client members', client.name);
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Expo booth' })).toBeVisible();
+  expect(await manager.list('/projects')).toHaveLength(1);
+  expect(await client.list('/projects')).toMatchObject([{ name: 'Expo booth' }]);
+});
+
+for (const [state, change] of Object.entries({
+  demoted: { role: 'staff' },
+  deactivated: { active: false },
+})) {
+  test(`a creator who was ${state} can be removed`, async ({ agency, open }) => {
+    const { admin, manager, staff } = agency;
+    const path = `/projects/${(await agency.project([staff])).id}`;
+    await admin.edit(`/users/${manager.id}`, change);
+    const page = await open(admin, path);
+    await button(page, 'Edit project').click();
+    await button(page, new RegExp(`^Clear ${manager.name}`)).click();
+    await button(page, 'Save').click();
+    await button(page, 'Remove').click();
+    await expect(shown(page, /^Saved$/)).toBeVisible();
+    expect((await admin.read(path)).members).toMatchObject([{ id: staff.id }]);
+  });
+}
+
+test("a search survives a visit to a project, and gives way to the dashboard's link", async ({
+  agency,
+  open,
+}) => {
+  await agency.project([], { name: 'Pitch', status: 'active' });
+  await agency.project([], { name: 'Expo booth', status: 'active' });
+  const page = await open(agency.manager, '/projects?status=active');
+  await button(page, 'Search').click();
+  await page.getByRole('searchbox').fill('expo');
+  await expect(button(page, /Pitch/)).toBeHidden();
+  await button(page, /Expo booth/).click();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('searchbox')).toHaveValue('expo');
+
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await button(page, 'Active projects: 2').click();
+  await expect(button(page, /Pitch/)).toBeVisible();
+  await expect(page.getByRole('searchbox')).toBeHidden();
 });

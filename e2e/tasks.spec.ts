@@ -202,3 +202,17 @@ test('a task with a deactivated assignee is edited, moved and reassigned', async
     assignees: [{ id: staff.id }],
   });
 });
+
+test('a task whose only assignee left the project is still edited', async ({ agency, open }) => {
+  const { manager, staff } = agency;
+  const { id: project_id, version } = await agency.project([staff]);
+  const task = await assign(manager, [staff], 'Proofs', { project_id });
+  await manager.edit(`/projects/${project_id}`, { member_ids: [manager.id], version });
+
+  const page = await open(manager, `/tasks/${task.id}`);
+  await button(page, 'Edit task').click();
+  await page.getByLabel('Title').fill('Final proofs');
+  await button(page, 'Save').click();
+  await expect(page.getByRole('heading', { name: 'Final proofs' })).toBeVisible();
+  expect(await manager.read(`/tasks/${task.id}`)).toMatchObject({ assignees: [] });
+});

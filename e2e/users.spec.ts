@@ -1,4 +1,5 @@
 import { button, expect, shown, test } from './fixtures';
+import { saveUnanswered } from './unanswered';
 
 test('an admin invites a person, changes their role and deactivates them', async ({
   agency,
@@ -37,4 +38,44 @@ test('leaving a changed form asks first', async ({ agency, open }) => {
   await button(page, 'Back').click();
   await button(page, 'Discard').click();
   await expect(page.getByRole('heading', { name: 'Users' })).toBeVisible();
+});
+
+test('an invitation retried after a lost answer is corrected, unless its address changed', async ({
+  agency,
+  open,
+}) => {
+  const page = await open(agency.admin, '/users/new');
+  const invited = (q) => agency.admin.list(`/users?q=${q}`);
+  await page.getByLabel('Email').fill('huda@example.com');
+  await page.getByLabel('Name').fill('Huda');
+  await saveUnanswered(page, `${agency.url}/users`, 'Send invitation');
+  await page.getByLabel('Name').fill('Huda Sami');
+  await button(page, 'Save and add another').click();
+  await expect(page.getByLabel('Name')).toHaveValue('');
+  expect(await invited('huda')).toMatchObject([{ name: 'Huda Sami' }]);
+
+  await page.getByLabel('Email').fill('zeina@example.con');
+  await page.getByLabel('Name').fill('Zeina');
+  await saveUnanswered(page, `${agency.url}/users`, 'Send invitation');
+  await page.getByLabel('Email').fill('zeina@example.com');
+  await button(page, 'Send invitation').click();
+  await expect(shown(page, 'Your earlier try was saved after all')).toBeVisible();
+  expect(await invited('zeina')).toMatchObject([{ email: 'zeina@example.con' }]);
+  await button(page, 'Send invitation').click();
+  await expect.poll(() => invited('zeina@example.com')).toHaveLength(1);
+});
+
+test('renaming a person undoes nothing that another admin changed', async ({ agency, open }) => {
+  const { admin, staff } = agency;
+  const page = await open(admin, '/users');
+  await button(page, new RegExp(staff.name)).click();
+  await page.getByLabel('Name').fill('Huda Sami');
+  await admin.edit(`/users/${staff.id}`, { role: 'client', active: false });
+  await button(page, 'Save').click();
+  await expect(shown(page, /^Saved$/)).toBeVisible();
+  expect(await admin.read(`/users/${staff.id}`)).toMatchObject({
+    name: 'Huda Sami',
+    role: 'client',
+    active: false,
+  });
 });

@@ -29,10 +29,11 @@ export const useCreateAsset = (): Writer<NewAsset, Asset> =>
     send: (body: NewAsset) => call(assetRoutes.create, { body }),
   });
 
-export const useUpdateAsset = (id: string): Writer<AssetChanges, Asset> =>
+export const useUpdateAsset = (): Writer<AssetChanges & { id: string }, Asset> =>
   useWrite({
     kind: 'asset',
     quiet: true,
-    send: (body: AssetChanges) => call(assetRoutes.update, { id, body }),
-    keep: (client, asset) => client.setQueryData(assetKeys.detail(id), asset),
+    send: ({ id, ...body }: AssetChanges & { id: string }) =>
+      call(assetRoutes.update, { id, body }),
+    keep: (client, asset) => client.setQueryData(assetKeys.detail(asset.id), asset),
   });

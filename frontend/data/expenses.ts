@@ -49,10 +49,11 @@ export const useCreateExpense = (): Writer<NewExpense, Expense> =>
     keep,
   });
 
-export const useUpdateExpense = (id: string): Writer<ExpenseChanges, Expense> =>
+export const useUpdateExpense = (): Writer<ExpenseChanges & { id: string }, Expense> =>
   useWrite({
     kind: 'expense',
     quiet: true,
-    send: (body: ExpenseChanges) => call(expenseRoutes.update, { id, body }),
+    send: ({ id, ...body }: ExpenseChanges & { id: string }) =>
+      call(expenseRoutes.update, { id, body }),
     keep,
   });

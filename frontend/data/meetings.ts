@@ -40,11 +40,12 @@ export const useCreateMeeting = (): Writer<NewMeeting, Meeting> =>
     keep,
   });
 
-export const useUpdateMeeting = (id: string): Writer<MeetingChanges, Meeting> =>
+export const useUpdateMeeting = (): Writer<MeetingChanges & { id: string }, Meeting> =>
   useWrite({
     kind: 'meeting',
     quiet: true,
-    send: (body: MeetingChanges) => call(meetingRoutes.update, { id, body }),
+    send: ({ id, ...body }: MeetingChanges & { id: string }) =>
+      call(meetingRoutes.update, { id, body }),
     keep,
   });
 

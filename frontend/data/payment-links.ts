@@ -46,9 +46,10 @@ export const useCreatePaymentLink = (): Writer<NewPaymentLink, PaymentLink> =>
     keep: keepLink,
   });
 
-export const useCancelPaymentLink = (): Writer<string, PaymentLink> =>
+export const useCancelPaymentLink = ({ quiet = false } = {}): Writer<string, PaymentLink> =>
   useWrite({
     kind: 'payment_link',
+    quiet,
     send: (id: string) => call(paymentLinkRoutes.cancel, { id }),
     keep: keepLink,
   });

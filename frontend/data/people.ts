@@ -46,10 +46,10 @@ export const useInvite = (): Writer<NewUser, User> =>
     send: (body: NewUser) => call(userRoutes.invite, { body }),
   });
 
-export const useUpdatePerson = (id: string): Writer<UserChanges, User> =>
+export const useUpdatePerson = (): Writer<UserChanges & { id: string }, User> =>
   useWrite({
     kind: 'user',
     quiet: true,
-    send: (body: UserChanges) => call(userRoutes.update, { id, body }),
-    keep: (client, user) => client.setQueryData(peopleKeys.detail(id), user),
+    send: ({ id, ...body }: UserChanges & { id: string }) => call(userRoutes.update, { id, body }),
+    keep: (client, user) => client.setQueryData(peopleKeys.detail(user.id), user),
   });

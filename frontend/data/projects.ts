@@ -65,11 +65,11 @@ export const useCreateProject = (): Writer<NewProject, Project> =>
     keep,
   });
 
-export const useUpdateProject = (id: string): Writer<ProjectChanges, Project> =>
+export const useUpdateProject = (): Writer<ProjectChanges & { id: string }, Project> =>
   useWrite({
     kind: 'project',
     quiet: true,
-    send: (body: ProjectChanges) => update(id, body),
+    send: ({ id, ...body }: ProjectChanges & { id: string }) => update(id, body),
     keep,
   });
 

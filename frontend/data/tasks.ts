@@ -10,6 +10,7 @@ import {
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
 import type { Loadable, PagedList } from '@/components/kit/loadable';
 import { deviceToday } from '@/stores/today';
+import { dashboardKey } from './dashboard-key';
 import { call } from './http';
 import { findInPages, usePages, useRead } from './queries';
 import { useWrite, type Writer } from './writes';
@@ -41,15 +42,15 @@ export function useTasks(filters: TaskListFilters): PagedList<Task> {
   );
 }
 
-export const fetchTask = (id: string, signal?: AbortSignal): Promise<Task> =>
+export const loadTask = (id: string, signal?: AbortSignal): Promise<Task> =>
   call(taskRoutes.read, { id }, { signal });
 
 export function useTask(id: string): Loadable<Task> {
   const client = useQueryClient();
-  return useRead(taskKeys.detail(id), (signal) => fetchTask(id, signal), {
+  return useRead(taskKeys.detail(id), (signal) => loadTask(id, signal), {
     placeholderData: () =>
       findInPages<Task>(client, taskKeys.lists, id) ??
-      client.getQueryData<Dashboard>(['dashboard'])?.tasks.find((task) => task.id === id),
+      client.getQueryData<Dashboard>(dashboardKey)?.tasks.find((task) => task.id === id),
   });
 }
 

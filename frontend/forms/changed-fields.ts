@@ -1,14 +1,16 @@
-import type { FieldValues, UseFormReturn } from 'react-hook-form';
+import type { FieldValues } from 'react-hook-form';
 
-/** For a record without a version: sending only these keeps what others changed meanwhile. */
-export function changedFields<Values extends FieldValues, Valid extends FieldValues>(
-  form: UseFormReturn<Values, unknown, Valid>,
-  valid: Valid,
-): Partial<Valid> {
-  const typed: FieldValues = form.getValues();
-  const loaded: FieldValues = form.formState.defaultValues ?? {};
-  const changed = Object.entries(valid).filter(
-    ([name]) => JSON.stringify(typed[name]) !== JSON.stringify(loaded[name]),
-  );
-  return Object.fromEntries(changed) as Partial<Valid>;
-}
+// The lists in a form are sets of ids or addresses, so their order means nothing.
+const comparable = (value: unknown): unknown =>
+  Array.isArray(value) ? [...(value as string[])].sort().join() : (value ?? null);
+
+/** What `to` holds differently. Sending only this keeps what others changed meanwhile. */
+export const changedFields = <Values extends FieldValues>(
+  from: Partial<NoInfer<Values>>,
+  to: Values,
+): Partial<Values> =>
+  Object.fromEntries(
+    Object.entries(to).filter(([name, value]) => comparable(from[name]) !== comparable(value)),
+  ) as Partial<Values>;
+
+export const isEmpty = (changes: object): boolean => Object.keys(changes).length === 0;

@@ -1,9 +1,7 @@
-import { useState } from 'react';
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form';
 import type * as z from 'zod';
 import type { FormActions } from '@/components/kit/FormScreen';
 import { goBack } from '@/components/kit/navigation';
-import { newId } from '@/device/ids';
 import { t } from '@/locales';
 import { toast } from '@/stores/toasts';
 import { useLeaveGuard } from './useLeaveGuard';
@@ -12,8 +10,8 @@ import { useSubmission } from './useSubmission';
 interface RecordFormOptions<Values extends FieldValues, Valid, Saved> {
   schema: z.ZodType<Valid, Values>;
   defaults: DefaultValues<Values>;
-  /** `id` stays the same across retries of one create. Answer `undefined` to stay on the form. */
-  save: (valid: Valid, id: string) => Promise<Saved | undefined>;
+  /** A create's comes from `useCreation`. Answer `undefined` to stay on the form. */
+  save: (valid: Valid) => Promise<Saved | undefined>;
   /** Defaults to going back. */
   onSaved?: (saved: Saved) => void;
   /** Offers "Save and add another", which starts over from what this returns. */
@@ -32,11 +30,10 @@ export function useRecordForm<Values extends FieldValues, Valid extends FieldVal
   const { schema, defaults, save, onSaved = goBack, another } = options;
   const { form, submit, busy, failure } = useSubmission(schema, defaults);
   const release = useLeaveGuard(form.formState.isDirty);
-  const [id, setId] = useState(newId);
 
   const saveThen = (next: (saved: Saved) => void) => (): void =>
     submit(async (valid) => {
-      const saved = await save(valid, id);
+      const saved = await save(valid);
       if (saved === undefined) return;
       toast(t('common.saved'));
       next(saved);
@@ -51,12 +48,7 @@ export function useRecordForm<Values extends FieldValues, Valid extends FieldVal
         release();
         onSaved(saved);
       }),
-      saveAndAddAnother:
-        another &&
-        saveThen(() => {
-          setId(newId());
-          form.reset(another(form.getValues()));
-        }),
+      saveAndAddAnother: another && saveThen(() => form.reset(another(form.getValues()))),
     },
   };
 }

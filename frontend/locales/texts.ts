@@ -6,6 +6,7 @@ import { dashboard } from './dashboard';
 import { entry } from './entry';
 import { expenses } from './expenses';
 import { files } from './files';
+import { forms } from './forms';
 import { meetings } from './meetings';
 import { payments } from './payments';
 import { projects } from './projects';
@@ -22,6 +23,7 @@ export const texts = {
   entry,
   expenses,
   files,
+  forms,
   meetings,
   payments,
   projects,

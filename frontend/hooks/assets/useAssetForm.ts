@@ -1,6 +1,8 @@
 import { newAsset, type Asset, type NewAsset } from '@diwan/contract/assets';
+import { useState } from 'react';
 import { useCreateAsset, useUpdateAsset } from '@/data/assets';
 import { changedFields } from '@/forms/changed-fields';
+import { useCreation } from '@/forms/useCreation';
 import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
 import { deviceToday } from '@/stores/today';
 
@@ -19,10 +21,16 @@ const blank: Omit<NewAsset, 'purchase_date'> = {
 
 export function useNewAsset(): AssetForm {
   const create = useCreateAsset();
+  const update = useUpdateAsset();
+  const { save } = useCreation<NewAsset, Asset>({
+    create: create.mutateAsync,
+    valuesOf,
+    amend: ({ id }, changes) => update.mutateAsync({ ...changes, id }),
+  });
   return useRecordForm({
     schema: newAsset,
     defaults: { ...blank, purchase_date: deviceToday() },
-    save: (valid, id) => create.mutateAsync({ ...valid, id }),
+    save,
     another: ({ category, purchase_date }) => ({ ...blank, category, purchase_date }),
   });
 }
@@ -34,11 +42,11 @@ function valuesOf(asset: Asset): NewAsset {
 }
 
 export function useAssetEditor(asset: Asset): AssetForm {
-  const update = useUpdateAsset(asset.id);
-  const editor: AssetForm = useRecordForm({
+  const update = useUpdateAsset();
+  const [opened] = useState(valuesOf(asset));
+  return useRecordForm({
     schema: newAsset,
-    defaults: valuesOf(asset),
-    save: (valid) => update.mutateAsync(changedFields(editor.form, valid)),
+    defaults: opened,
+    save: (valid) => update.mutateAsync({ ...changedFields(opened, valid), id: asset.id }),
   });
-  return editor;
 }

@@ -1,9 +1,9 @@
-import { newTask } from '@diwan/contract/tasks';
+import { newTask, type Task } from '@diwan/contract/tasks';
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useEffect } from 'react';
 import type * as z from 'zod';
 import { useCreateTask, useUpdateTask } from '@/data/tasks';
-import { newId } from '@/device/ids';
+import { useCreation } from '@/forms/useCreation';
 import { useSubmission, type Submission } from '@/forms/useSubmission';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { t } from '@/locales';
@@ -25,14 +25,18 @@ export function useQuickTask(today: string, onDone: () => void): QuickTask {
   const { mutateAsync: update } = useUpdateTask();
   const blank = { title: '', due_date: today };
   const { submit, ...submission } = useSubmission(quickTask, blank);
-  const [id, setId] = useState(newId);
+  const { save, startOver } = useCreation<Fields, Task>({
+    create: (fields) => create({ ...fields, assignee_ids: [me.id] }),
+    valuesOf: (task) => task,
+    amend: ({ id, version }, changes) => update({ ...changes, id, version }),
+  });
 
   const { setValue } = submission.form;
   useEffect(() => setValue('due_date', today), [setValue, today]);
 
   function finish(): void {
     onDone();
-    setId(newId());
+    startOver();
     submission.form.reset(blank);
   }
 
@@ -40,11 +44,7 @@ export function useQuickTask(today: string, onDone: () => void): QuickTask {
     ...submission,
     add: () =>
       submit(async (fields) => {
-        const saved = await create({ ...fields, id, assignee_ids: [me.id] });
-        // An earlier try may have arrived after all, without what has been changed since.
-        if (saved.title !== fields.title || saved.due_date !== fields.due_date) {
-          await update({ ...fields, id, version: saved.version });
-        }
+        const { id } = await save(fields);
         finish();
         toast(t('dashboard.quick.added'), {
           label: t('common.open'),

@@ -3,6 +3,8 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { loadExpense, useCreateExpense, useUpdateExpense } from '@/data/expenses';
 import { failedWith } from '@/data/http';
+import { rebased, showMerged } from '@/forms/rebase';
+import { useCreation } from '@/forms/useCreation';
 import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
 import { deviceToday } from '@/stores/today';
 
@@ -12,11 +14,17 @@ const blank = { amount: '', category: '', vendor: '', notes: '', file_ids: [] };
 
 export function useNewExpense(): ExpenseForm {
   const create = useCreateExpense();
+  const update = useUpdateExpense();
+  const { save } = useCreation<NewExpense, Expense>({
+    create: create.mutateAsync,
+    valuesOf,
+    amend: ({ id, version }, changes) => update.mutateAsync({ ...changes, id, version }),
+  });
   const params = useLocalSearchParams<{ project_id?: string }>();
   return useRecordForm({
     schema: newExpense,
     defaults: { ...blank, spent_on: deviceToday(), project_id: params.project_id ?? null },
-    save: (valid, id) => create.mutateAsync({ ...valid, id }),
+    save,
     another: ({ spent_on, project_id }) => ({ ...blank, spent_on, project_id }),
   });
 }
@@ -28,24 +36,23 @@ function valuesOf(expense: Expense): NewExpense {
 }
 
 export function useExpenseEditor(expense: Expense): ExpenseForm {
-  const update = useUpdateExpense(expense.id);
+  const update = useUpdateExpense();
   // The version that the fields were filled from, which a live update must not move.
-  const [version, setVersion] = useState(expense.version);
+  const [opened, setOpened] = useState(expense);
 
-  /** Shows the other person's changes in the untouched fields, ready for a second try. */
-  async function catchUp(error: unknown): Promise<never> {
-    if (failedWith(error, 'stale')) {
-      const latest = await loadExpense(expense.id);
-      editor.form.reset(valuesOf(latest), { keepDirtyValues: true });
-      setVersion(latest.version);
+  async function save(valid: NewExpense): Promise<Expense> {
+    try {
+      return await update.mutateAsync({ ...valid, id: opened.id, version: opened.version });
+    } catch (error) {
+      if (!failedWith(error, 'stale')) throw error;
+      const latest = await loadExpense(opened.id);
+      const theirs = valuesOf(latest);
+      setOpened(latest);
+      showMerged(editor.form, theirs, rebased(valuesOf(opened), editor.form.getValues(), theirs));
+      throw error;
     }
-    throw error;
   }
 
-  const editor: ExpenseForm = useRecordForm({
-    schema: newExpense,
-    defaults: valuesOf(expense),
-    save: (valid) => update.mutateAsync({ ...valid, version }).catch(catchUp),
-  });
+  const editor = useRecordForm({ schema: newExpense, defaults: valuesOf(opened), save });
   return editor;
 }

@@ -2,6 +2,7 @@ import { ids } from '@diwan/contract/fields';
 import { limits } from '@diwan/contract/limits';
 import { newProject, type Project, type ProjectChanges } from '@diwan/contract/projects';
 import type * as z from 'zod';
+import { changedFields } from '@/forms/changed-fields';
 import { t } from '@/locales';
 
 /** The form splits the members in two: `member_ids` holds the team, and `client_ids` the rest. */
@@ -17,8 +18,15 @@ const membersIn = ({ member_ids, client_ids }: ProjectValues): string[] => [
   ...client_ids,
 ];
 
-export const projectForm = (creatorId: string): z.ZodType<ProjectValues, ProjectValues> =>
-  fields.refine((values) => membersIn(values).includes(creatorId), {
+/** The creator stays a member for as long as they are an active admin or manager. */
+export const fixedMember = ({ members, created_by }: Project): string | undefined =>
+  members.find(
+    ({ id, role, deactivated }) =>
+      id === created_by && !deactivated && (role === 'admin' || role === 'manager'),
+  )?.id;
+
+export const projectForm = (fixedId: string | undefined): z.ZodType<ProjectValues, ProjectValues> =>
+  fields.refine((values) => !fixedId || membersIn(values).includes(fixedId), {
     path: ['member_ids'],
     error: t('projects.creatorStays'),
   });
@@ -36,43 +44,15 @@ export function valuesOf(project: Project): ProjectValues {
   };
 }
 
-const without = (list: string[], others: string[]): string[] =>
-  list.filter((id) => !others.includes(id));
-
-function changedFields(before: ProjectValues, after: ProjectValues): Partial<ProjectValues> {
-  const names = ['name', 'budget', 'status', 'start_date', 'end_date'] as const;
-  return Object.fromEntries(
-    names.filter((name) => before[name] !== after[name]).map((name) => [name, after[name]]),
-  );
-}
-
-export function changesTo(project: Project, values: ProjectValues): ProjectChanges {
-  const before = valuesOf(project);
-  const [had, has] = [membersIn(before), membersIn(values)];
-  const sameMembers = had.length === has.length && without(has, had).length === 0;
-  return {
-    ...changedFields(before, values),
-    member_ids: sameMembers ? undefined : has,
-    version: project.version,
-  };
-}
-
-/** What was changed since `opened`, laid over what someone else has saved in the meantime. */
-export function carriedOver(
-  opened: Project,
+export function changesTo(
+  project: Project,
   values: ProjectValues,
-  latest: Project,
-): ProjectValues {
-  const [before, theirs] = [valuesOf(opened), valuesOf(latest)];
-  const removed = without(membersIn(before), membersIn(values));
-  const members = (group: 'member_ids' | 'client_ids'): string[] => [
-    ...without(theirs[group], removed),
-    ...without(values[group], [...membersIn(before), ...membersIn(theirs)]),
-  ];
+): ProjectChanges & { id: string } {
+  const { member_ids, client_ids, ...changes } = changedFields(valuesOf(project), values);
   return {
-    ...theirs,
-    ...changedFields(before, values),
-    member_ids: members('member_ids'),
-    client_ids: members('client_ids'),
+    ...changes,
+    member_ids: (member_ids ?? client_ids) && membersIn(values),
+    id: project.id,
+    version: project.version,
   };
 }

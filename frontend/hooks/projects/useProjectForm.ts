@@ -4,11 +4,13 @@ import { router } from 'expo-router';
 import { useState } from 'react';
 import { CallError, failedWith, requireOnline } from '@/data/http';
 import { loadProject, useCreateProject, useUpdateProject } from '@/data/projects';
+import { rebased, showMerged } from '@/forms/rebase';
+import { useCreation } from '@/forms/useCreation';
 import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { t } from '@/locales';
 import { confirmMembers, confirmStatus } from './confirmations';
-import { carriedOver, changesTo, projectForm, valuesOf, type ProjectValues } from './form-values';
+import { changesTo, fixedMember, projectForm, valuesOf, type ProjectValues } from './form-values';
 
 export interface ProjectForm extends RecordForm<ProjectValues, ProjectValues> {
   /** The people that the form starts with. */
@@ -18,6 +20,14 @@ export interface ProjectForm extends RecordForm<ProjectValues, ProjectValues> {
 export function useNewProjectForm(): ProjectForm {
   const me = useAccount();
   const create = useCreateProject();
+  const update = useUpdateProject();
+  const { save } = useCreation<ProjectValues, Project>({
+    create: ({ client_ids, member_ids, ...fields }) =>
+      create.mutateAsync({ ...fields, member_ids: [...member_ids, ...client_ids] }),
+    valuesOf,
+    amend: (saved, changes) =>
+      update.mutateAsync(changesTo(saved, { ...valuesOf(saved), ...changes })),
+  });
   const blank: ProjectValues = {
     name: '',
     budget: '',
@@ -30,8 +40,7 @@ export function useNewProjectForm(): ProjectForm {
   const recordForm = useRecordForm({
     schema: projectForm(me.id),
     defaults: blank,
-    save: ({ client_ids, member_ids, ...fields }, id) =>
-      create.mutateAsync({ ...fields, id, member_ids: [...member_ids, ...client_ids] }),
+    save,
     onSaved: ({ id }) => router.replace(`/projects/${id}`),
     another: () => blank,
   });
@@ -41,7 +50,7 @@ export function useNewProjectForm(): ProjectForm {
 export function useProjectEditor(project: Project): ProjectForm {
   // Live events keep `project` current, but a save must answer for the version that was seen.
   const [opened, setOpened] = useState(project);
-  const update = useUpdateProject(project.id);
+  const update = useUpdateProject();
 
   async function save(values: ProjectValues): Promise<Project | undefined> {
     requireOnline();
@@ -56,13 +65,15 @@ export function useProjectEditor(project: Project): ProjectForm {
       if (!failedWith(error, 'stale')) throw error;
       const latest = await loadProject(project.id);
       setOpened(latest);
-      recordForm.form.reset(carriedOver(opened, values, latest), { keepDefaultValues: true });
+      const { form } = recordForm;
+      const theirs = valuesOf(latest);
+      showMerged(form, theirs, rebased(valuesOf(opened), form.getValues(), theirs));
       throw new CallError('stale', t('projects.savedFirst'));
     }
   }
 
   const recordForm = useRecordForm({
-    schema: projectForm(project.created_by),
+    schema: projectForm(fixedMember(opened)),
     defaults: valuesOf(opened),
     save,
   });

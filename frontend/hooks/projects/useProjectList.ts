@@ -4,22 +4,27 @@ import type { Action } from '@/components/kit/Button';
 import type { PagedList } from '@/components/kit/loadable';
 import { useProjects } from '@/data/projects';
 import { useAccount } from '@/hooks/shell/useAccount';
-import { useSearch } from '@/hooks/shell/useSearch';
+import { useRouteSearch } from '@/hooks/shell/useRouteSearch';
 import { t } from '@/locales';
 
 interface ProjectList {
   list: PagedList<Project>;
   status: ProjectStatus | undefined;
   onStatus: (status: ProjectStatus | undefined) => void;
+  searching: boolean;
+  setSearching: (searching: boolean) => void;
   onSearch: (typed: string) => void;
   create: Action | false;
   empty: { message: string; action?: Action | false };
 }
 
+const setSearching = (searching: boolean): void =>
+  router.setParams({ search: searching ? '1' : undefined });
+
 export function useProjectList(): ProjectList {
   const params = useLocalSearchParams<{ status?: string }>();
   const status = projectStatuses.find((each) => each === params.status);
-  const [q, onSearch] = useSearch();
+  const { searching, q, onSearch } = useRouteSearch();
   const onStatus = (chosen?: ProjectStatus): void => router.setParams({ status: chosen });
   const create = useAccount().can.create_project && {
     label: t('projects.new'),
@@ -34,5 +39,14 @@ export function useProjectList(): ProjectList {
     return { message: t('projects.none'), action: { ...create, label: t('projects.createFirst') } };
   }
 
-  return { list: useProjects({ status, q }), status, onStatus, onSearch, create, empty: empty() };
+  return {
+    list: useProjects({ status, q }),
+    status,
+    onStatus,
+    searching,
+    setSearching,
+    onSearch,
+    create,
+    empty: empty(),
+  };
 }

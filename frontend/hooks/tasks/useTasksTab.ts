@@ -2,13 +2,12 @@ import { dueGroups } from '@diwan/contract/dates';
 import { flag, id } from '@diwan/contract/fields';
 import { taskStatuses } from '@diwan/contract/tasks';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useEffect } from 'react';
 import * as z from 'zod';
 import type { Action } from '@/components/kit/Button';
 import { usePerson } from '@/data/people';
 import { useProjectOption } from '@/hooks/pickers/useOptions';
 import { useAccount } from '@/hooks/shell/useAccount';
-import { useSearch } from '@/hooks/shell/useSearch';
+import { useRouteSearch } from '@/hooks/shell/useRouteSearch';
 import { t } from '@/locales';
 import type { TaskListFilters } from './useTaskList';
 
@@ -19,10 +18,9 @@ const routeParams = z.object({
   assignee_id: id.optional().catch(undefined),
   project_id: id.optional().catch(undefined),
   due: z.enum(dueGroups).optional().catch(undefined),
-  search: flag.catch(false),
 });
 
-type Params = Partial<Record<keyof z.infer<typeof routeParams>, string>>;
+type Params = Partial<Record<keyof z.infer<typeof routeParams> | 'search', string>>;
 
 export interface TasksTab {
   filters: TaskListFilters;
@@ -43,13 +41,8 @@ const clearFilters = (): void =>
 
 export function useTasksTab(): TasksTab {
   const me = useAccount();
-  const { search: searching, ...chosen } = routeParams.parse(useLocalSearchParams());
-  const [words, onSearch] = useSearch();
-  useEffect(() => {
-    if (!searching) onSearch('');
-  }, [searching, onSearch]);
-
-  const q = searching ? words : undefined;
+  const chosen = routeParams.parse(useLocalSearchParams());
+  const { searching, q, onSearch } = useRouteSearch();
   // All that a client sees is theirs, so for them this filter leaves out nothing.
   const mine = (chosen.mine && me.role !== 'client') || undefined;
   const { status, assignee_id, project_id, due } = chosen;

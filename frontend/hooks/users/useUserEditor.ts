@@ -1,7 +1,9 @@
 import { userChanges, type User, type UserChanges } from '@diwan/contract/users';
 import { useLocalSearchParams } from 'expo-router';
+import { useState } from 'react';
 import type { Loadable } from '@/components/kit/loadable';
 import { usePerson, useUpdatePerson } from '@/data/people';
+import { changedFields } from '@/forms/changed-fields';
 import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
 import { t } from '@/locales';
 import { ask } from '@/stores/questions';
@@ -23,14 +25,16 @@ export function useUserEditor({
   role,
   active,
 }: User): RecordForm<UserChanges, UserChanges> {
-  const update = useUpdatePerson(id);
+  const update = useUpdatePerson();
+  const [opened] = useState({ name, role, active });
   return useRecordForm({
     schema: userChanges,
-    defaults: { name, role, active },
-    async save(changes) {
+    defaults: opened,
+    async save(valid) {
+      const changes = changedFields(opened, valid);
       if (active && changes.active === false && !(await confirmDeactivation(name)))
         return undefined;
-      return update.mutateAsync(changes);
+      return update.mutateAsync({ ...changes, id });
     },
   });
 }

@@ -1,6 +1,6 @@
 import FolderKanban from 'lucide-react-native/icons/folder-kanban';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AddButton } from '@/components/kit/AddButton';
 import { IconButton } from '@/components/kit/Button';
 import { ChipBar, ChoiceChips } from '@/components/kit/Chip';
@@ -13,8 +13,8 @@ import { useProjectList } from '@/hooks/projects/useProjectList';
 import { t } from '@/locales';
 
 export default function ProjectsScreen(): ReactElement {
-  const { list, status, onStatus, onSearch, create, empty } = useProjectList();
-  const [searching, setSearching] = useState(false);
+  const { list, status, onStatus, searching, setSearching, onSearch, create, empty } =
+    useProjectList();
   const searchButton = !searching && (
     <IconButton
       icon={Search}

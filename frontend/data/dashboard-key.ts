@@ -1,0 +1,2 @@
+// The date stays out of the key, so that yesterday's answer still paints.
+export const dashboardKey = ['dashboard'] as const;
