@@ -6,6 +6,6 @@ export async function saveUnanswered(page, url, label = 'Save', { arrives = true
   if (arrives) await loseNextAnswer(page, url);
   else await page.route(url, (route) => route.abort(), { times: 1 });
   await button(page, label).click();
-  await expect(page.getByRole('alert')).toBeVisible();
+  await expect(page.getByRole('alert').filter({ hasNotText: 'Saved' })).toBeVisible();
   await expect(offlineBanner(page)).toBeHidden();
 }

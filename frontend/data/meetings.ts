@@ -15,7 +15,7 @@ import { useWrite, type Writer } from './writes';
 
 type MeetingFilters = Pick<MeetingQuery, 'project_id'>;
 
-const meetingKeys = {
+export const meetingKeys = {
   list: (filters: MeetingFilters) => ['meeting', 'list', filters] as const,
   detail: (id: string) => ['meeting', 'detail', id] as const,
 } as const;
