@@ -5,6 +5,7 @@ import type { MeetingItem } from '@diwan/contract/meeting-items';
 import type { Page } from '@diwan/contract/paging';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { approvalKeys, type ApprovalFilters } from './approvals';
+import { dashboardKey } from './dashboard';
 import { expenseKeys } from './expenses';
 import { editPages } from './queries';
 
@@ -42,7 +43,7 @@ function showInInbox(client: QueryClient, record: Approval): void {
 /** Shows a record's decision wherever it is cached. `waiting` is what that adds to the count. */
 export function showDecision(client: QueryClient, record: Approval, waiting = 0): void {
   client.setQueryData<Dashboard>(
-    ['dashboard'],
+    dashboardKey,
     (dashboard) =>
       dashboard && {
         ...dashboard,

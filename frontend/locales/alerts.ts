@@ -21,7 +21,7 @@ export const alerts = bilingual(
   {
     none: 'لا توجد تنبيهات بعد. تظهر هنا المهام الجديدة والردود والمحاضر.',
     unread: 'غير مقروء',
-    markAllRead: 'تعليم الكل كمقروء',
+    markAllRead: 'تحديد الكل كمقروء',
     tabWithUnread_zero: 'التنبيهات',
     tabWithUnread_one: 'التنبيهات، تنبيه واحد غير مقروء',
     tabWithUnread_two: 'التنبيهات، تنبيهان غير مقروءين',

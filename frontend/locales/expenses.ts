@@ -46,7 +46,7 @@ export const expenses = bilingual(
     recordedBy: 'سُجّل بواسطة',
     empty: {
       all: 'لم تُسجَّل مصروفات بعد.',
-      pending: 'لا توجد مصروفات بانتظار القرار.',
+      pending: 'لا توجد مصروفات قيد الاعتماد.',
       approved: 'لا توجد مصروفات معتمدة.',
       rejected: 'لا توجد مصروفات مرفوضة.',
     },

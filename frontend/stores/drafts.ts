@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import { create } from 'zustand';
 import { localData } from '@/device/local-data';
-import { currentSession, personalKey, useSession } from './session';
+import { isSignedIn, personalKey, useSession } from './session';
 
 export interface Draft {
   body: string;
@@ -19,14 +19,12 @@ useSession.subscribe(({ session }) => {
 
 const keyOf = (userId: string, taskId: string): string => personalKey(userId, `draft.${taskId}`);
 
-const isPresent = (userId: string): boolean => currentSession()?.user.id === userId;
-
 export const readDraft = (userId: string, taskId: string): Draft =>
   useDrafts.getState()[keyOf(userId, taskId)] ?? blank;
 
 export function writeDraft(userId: string, taskId: string, changes: Partial<Draft>): void {
   // A reply that settles after sign-out must leave nothing on the device.
-  if (!isPresent(userId)) return;
+  if (!isSignedIn(userId)) return;
   const key = keyOf(userId, taskId);
   const draft = { ...readDraft(userId, taskId), ...changes };
   useDrafts.setState({ [key]: draft });
@@ -38,7 +36,7 @@ export function useDraft(userId: string, taskId: string): Draft {
   const key = keyOf(userId, taskId);
   useEffect(() => {
     void localData.getItem(key).then((stored) => {
-      if (stored && isPresent(userId)) {
+      if (stored && isSignedIn(userId)) {
         useDrafts.setState((drafts) => ({ [key]: drafts[key] ?? (JSON.parse(stored) as Draft) }));
       }
     });

@@ -10,6 +10,9 @@ export const useSession = create<{ session?: Session }>(() => ({}));
 
 export const currentSession = (): Session | undefined => useSession.getState().session;
 
+/** Work that settles late checks this, since its person may have signed out meanwhile. */
+export const isSignedIn = (userId: string): boolean => currentSession()?.user.id === userId;
+
 /** Keys of `localData` under this prefix belong to one person. */
 export const personalKey = (userId: string, name: string): string => `diwan.of.${userId}.${name}`;
 

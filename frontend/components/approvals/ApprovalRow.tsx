@@ -5,11 +5,12 @@ import Clock from 'lucide-react-native/icons/clock';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import X from 'lucide-react-native/icons/x';
 import { memo, useState, type ReactElement } from 'react';
-import { useWindowDimensions, View } from 'react-native';
+import { View } from 'react-native';
 import { IconButton } from '@/components/kit/Button';
 import { Icon } from '@/components/kit/Icon';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { useDecision } from '@/hooks/approvals/useDecision';
 import { useRivalDecision } from '@/hooks/approvals/useRivalDecision';
 import { useTimeWaited } from '@/hooks/approvals/useTimeWaited';
@@ -55,9 +56,6 @@ function Standing({ approval }: { approval: Approval }): ReactElement {
 
 const icons = { expense: ReceiptText, meeting_item: ClipboardList };
 
-/** Below this width, or its like at large text, the words need the disc's room. */
-const DISC_FROM_WIDTH = 350;
-
 interface ApprovalRowProps {
   approval: Approval;
 }
@@ -66,14 +64,14 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowPr
   const [sheet, setSheet] = useState<'details' | 'reject'>();
   const { approve } = useDecision(approval);
   useRivalDecision(approval);
-  const { width, fontScale } = useWindowDimensions();
+  const { narrow } = useRoom();
   const what = titleOf(approval);
   const close = (): void => setSheet(undefined);
   const reject = (): void => setSheet('reject');
   return (
     <>
       <Row
-        icon={width / fontScale >= DISC_FROM_WIDTH ? icons[approval.kind] : undefined}
+        icon={narrow ? undefined : icons[approval.kind]}
         title={what}
         note={dotted(firstName(approval.creator.name), approval.project?.name)}
         onPress={() => setSheet('details')}

@@ -6,8 +6,8 @@ import { View } from 'react-native';
 import { ExpenseFacts, ExpenseHeading } from '@/components/expenses/ExpenseSummary';
 import { Button } from '@/components/kit/Button';
 import { Facts } from '@/components/kit/Facts';
+import { Prose } from '@/components/kit/Prose';
 import { Sheet } from '@/components/kit/Sheet';
-import { Paragraph } from '@/components/kit/Text';
 import { t } from '@/locales';
 import { moment } from '@/locales/format';
 import { DecisionButtons } from './DecisionButtons';
@@ -46,7 +46,7 @@ export function ApprovalSheet(props: ApprovalSheetProps): ReactElement {
   return (
     <Sheet title={t(`approvals.kind.${approval.kind}`)} onClose={onClose}>
       <View className="px-4 pb-2">
-        {isExpense ? <ExpenseHeading expense={approval} /> : <Paragraph>{approval.text}</Paragraph>}
+        {isExpense ? <ExpenseHeading expense={approval} /> : <Prose>{approval.text}</Prose>}
       </View>
       {isExpense ? (
         <ExpenseFacts expense={approval} onOpenReceipt={onClose} />

@@ -2,7 +2,8 @@ import type { Approval } from '@diwan/contract/approvals';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/kit/Button';
-import { Paragraph, Text } from '@/components/kit/Text';
+import { Prose } from '@/components/kit/Prose';
+import { Text } from '@/components/kit/Text';
 import { useDecision } from '@/hooks/approvals/useDecision';
 import { t } from '@/locales';
 import { dotted, moment } from '@/locales/format';
@@ -36,7 +37,7 @@ export function DecisionControls({ record }: { record: Approval }): ReactElement
           <Text variant="caption" color="onSurfaceVariant">
             {t('approvals.reason')}
           </Text>
-          <Paragraph>{reason}</Paragraph>
+          <Prose>{reason}</Prose>
         </View>
       ) : null}
       {can.approve && <DecisionButtons onApprove={approve} onReject={() => setRejecting(true)} />}

@@ -7,7 +7,7 @@ import { standingOf, type Budget } from './budget-standing';
 
 /** Stands in for a column of the chart at text sizes that leave no room for five. */
 export function BudgetLine({ project }: { project: Budget }): ReactElement {
-  const { percent, over, ink, share, sentence, open } = standingOf(project);
+  const { percent, ink, share, sentence, open } = standingOf(project);
   return (
     <Tap aria-label={sentence} onPress={open} className="px-4 pb-2">
       <View className="flex-row gap-2">
@@ -19,7 +19,7 @@ export function BudgetLine({ project }: { project: Budget }): ReactElement {
         </Text>
       </View>
       <View aria-hidden>
-        <ProgressBar label={project.name} percent={over ? 100 : (percent ?? 0)} color={ink} />
+        <ProgressBar label={project.name} percent={percent} color={ink} />
       </View>
     </Tap>
   );

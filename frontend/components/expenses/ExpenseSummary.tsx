@@ -5,7 +5,8 @@ import { Attachments } from '@/components/files/Attachments';
 import { Card } from '@/components/kit/Card';
 import { Facts } from '@/components/kit/Facts';
 import { Notice } from '@/components/kit/Notice';
-import { Paragraph, Text } from '@/components/kit/Text';
+import { Prose } from '@/components/kit/Prose';
+import { Text } from '@/components/kit/Text';
 import { budgetEffect } from '@/hooks/approvals/wording';
 import { t } from '@/locales';
 import { dinars, weekdayDate } from '@/locales/format';
@@ -45,7 +46,7 @@ export function ExpenseFacts({ expense, onOpenReceipt }: ExpenseFactsProps): Rea
       {notes ? (
         <Card>
           <Text color="onSurfaceVariant">{t('expenses.notes')}</Text>
-          <Paragraph>{notes}</Paragraph>
+          <Prose>{notes}</Prose>
         </Card>
       ) : null}
       <Card>

@@ -13,7 +13,7 @@ import { Avatars, displayName } from '@/components/kit/Avatars';
 import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
 import { Tag } from '@/components/kit/Chip';
-import { Prose } from './Prose';
+import { Prose } from '@/components/kit/Prose';
 import { Tap } from '@/components/kit/Tap';
 import { Paragraph, Text } from '@/components/kit/Text';
 import { useAccount } from '@/hooks/shell/useAccount';

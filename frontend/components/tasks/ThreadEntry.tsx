@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { Attachments } from '@/components/files/Attachments';
 import { Avatar, displayName } from '@/components/kit/Avatars';
 import { memoByValue } from '@/components/kit/memo-by-value';
-import { Prose } from './Prose';
+import { Prose } from '@/components/kit/Prose';
 import { Text } from '@/components/kit/Text';
 import { t } from '@/locales';
 import { dotted, firstName, listed, moment, shortDate } from '@/locales/format';
@@ -12,6 +12,7 @@ import { dotted, firstName, listed, moment, shortDate } from '@/locales/format';
 function wordingOf(event: TaskEvent, name: string): string {
   switch (event.type) {
     case 'reassigned':
+      if (event.assignees.length === 0) return t('tasks.history.unassigned', { name });
       return t('tasks.history.reassigned', {
         name,
         people: listed(event.assignees.map((person) => firstName(person.name))),

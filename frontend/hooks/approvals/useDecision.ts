@@ -3,7 +3,7 @@ import { useDecide, type Ruling } from '@/data/decisions';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { t } from '@/locales';
 import { ask } from '@/stores/questions';
-import { currentSession } from '@/stores/session';
+import { isSignedIn } from '@/stores/session';
 import { toast } from '@/stores/toasts';
 import { pauseTaps } from './useTapPause';
 import { decidedFirst, titleOf } from './wording';
@@ -14,9 +14,6 @@ export interface DecisionActions {
   reject: (reason?: string | null) => Promise<boolean>;
   reset: () => void;
 }
-
-/** A late answer must say nothing to whoever has signed in since. */
-export const isSignedIn = (userId: string): boolean => currentSession()?.user.id === userId;
 
 /** A decided row unmounts at once, so all that follows hangs on the promise and not on the row. */
 export function useDecision(record: Approval): DecisionActions {

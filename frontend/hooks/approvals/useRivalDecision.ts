@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { loadApproval } from '@/data/decisions';
 import { liveEvents } from '@/data/live';
 import { useAccount } from '@/hooks/shell/useAccount';
+import { isSignedIn } from '@/stores/session';
 import { newsToast } from '@/stores/toasts';
-import { isSignedIn } from './useDecision';
 import { decidedFirst } from './wording';
 
 async function tellWhoDecided(gone: Pick<Approval, 'kind' | 'id'>, myId: string): Promise<void> {

@@ -1,6 +1,5 @@
 import { create } from 'zustand';
-
-const DOUBLE_TAP_MS = 400;
+import { DOUBLE_TAP_MS } from '@/device/double-tap';
 
 /** True just after a decision, when a double tap would land on whatever has taken the row's place. */
 export const useTapPause = create<boolean>(() => false);

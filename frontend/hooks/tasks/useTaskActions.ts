@@ -1,6 +1,7 @@
 import type { Task } from '@diwan/contract/tasks';
 import { useMemo } from 'react';
 import { useChangeTask, withDueDate, withStatus } from '@/data/task-actions';
+import { DOUBLE_TAP_MS } from '@/device/double-tap';
 import { t } from '@/locales';
 import { weekdayDate } from '@/locales/format';
 import { toast } from '@/stores/toasts';
@@ -11,7 +12,6 @@ export interface TaskActions {
   reschedule: (task: Task, day: string) => void;
 }
 
-const DOUBLE_TAP_MS = 300;
 const lastClosed = { id: '', at: -Infinity };
 
 /** A closed task's row leaves at once, so the second half of a double tap lands on the next one. */

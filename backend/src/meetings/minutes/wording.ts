@@ -35,7 +35,7 @@ export const labels: Record<Locale, typeof en> = {
     noItems: 'لم تُسجَّل أي بنود.',
     owner: 'المسؤول',
     reason: 'السبب',
-    pending: 'قيد الانتظار',
+    pending: 'قيد الاعتماد',
     approved: 'معتمد',
     rejected: 'مرفوض',
     comma: '، ',

@@ -5,7 +5,7 @@ import { Linking, Text as NativeText, View } from 'react-native';
 import { t } from '@/locales';
 import { toast } from '@/stores/toasts';
 import { usePalette } from '@/theme/usePalette';
-import { alignmentOf, Text } from '@/components/kit/Text';
+import { alignmentOf, Text } from './Text';
 
 const safeAddress = /^(?:https?:\/\/|mailto:)/i;
 // These extensions are also top-level domains.
