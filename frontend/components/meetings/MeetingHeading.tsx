@@ -37,7 +37,7 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
         </View>
         <Attachments files={files} />
         {unsentNotes(meeting).map((note) => (
-          <Notice key={note.tone} {...note} />
+          <Notice key={note.message} {...note} />
         ))}
         {status === 'sent' && (
           <Button

@@ -7,7 +7,7 @@ import { View, type FlatList } from 'react-native';
 import { IconButton } from '@/components/kit/Button';
 import type { PagedList } from '@/components/kit/loadable';
 import { Screen } from '@/components/kit/Screen';
-import { useKeyboardShown } from '@/hooks/tasks/useKeyboardShown';
+import { useKeyboardShown } from '@/components/kit/useKeyboardShown';
 import { t } from '@/locales';
 import { useToday } from '@/stores/today';
 import { ReplyBox } from './ReplyBox';

@@ -19,7 +19,7 @@ export function useInbox(): Inbox {
   const [kind, setKind] = useState<Kind>();
   return {
     list: useApprovals({ kind }),
-    filter: useAccount().can.see_expenses && {
+    filter: useAccount().can.decide_expenses && {
       tabs: [undefined, ...approvalKinds].map((value) => ({
         value,
         label: value ? t(`approvals.kinds.${value}`) : t('common.all'),
