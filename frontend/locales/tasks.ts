@@ -64,10 +64,10 @@ export const tasks = bilingual(
     reopen: 'Reopen task',
     noReplies: 'No replies yet. Write the first one below.',
     writeReply: 'Write a reply',
+    writeReplyShort: 'Reply',
     clientReads: 'The client will read this reply',
     send: 'Send',
     sending: 'Sending',
-    linkFailed: 'No app on this device can open that link.',
     history: {
       closed: '{{name}} closed the task',
       reopened: '{{name}} reopened the task',
@@ -139,10 +139,10 @@ export const tasks = bilingual(
     reopen: 'إعادة الفتح',
     noReplies: 'لا توجد ردود بعد. اكتب أول رد في الأسفل.',
     writeReply: 'اكتب ردًا',
+    writeReplyShort: 'ردّك',
     clientReads: 'سيقرأ العميل هذا الرد',
     send: 'إرسال',
     sending: 'جارٍ الإرسال',
-    linkFailed: 'لا يوجد على هذا الجهاز تطبيق يفتح هذا الرابط.',
     // The passive voice fits a person of either gender.
     history: {
       closed: 'أُغلقت المهمة بواسطة {{name}}',

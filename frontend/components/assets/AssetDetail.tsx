@@ -9,7 +9,7 @@ import { IconButton } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
 import { Facts } from '@/components/kit/Facts';
 import { Screen } from '@/components/kit/Screen';
-import { Paragraph, Text } from '@/components/kit/Text';
+import { alignmentOf, Paragraph, Text } from '@/components/kit/Text';
 import { t } from '@/locales';
 import { dinars, shortDate } from '@/locales/format';
 import { ConditionTag } from './ConditionTag';
@@ -25,7 +25,7 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactElement {
       <ScrollView contentContainerClassName="pb-4">
         <Card kind="hero" className="gap-3 p-4">
           <View>
-            <Text variant="note" color="onSurfaceVariant">
+            <Text variant="note" color="onSurfaceVariant" align={alignmentOf(name)}>
               {category}
             </Text>
             <Paragraph variant="headline">{name}</Paragraph>

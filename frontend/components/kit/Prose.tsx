@@ -26,7 +26,7 @@ function passages(text: string): string[] {
 }
 
 function open(address: string): void {
-  Linking.openURL(address).catch(() => toast(t('tasks.linkFailed')));
+  Linking.openURL(address).catch(() => toast(t('common.linkFailed')));
 }
 
 function linked(passage: string, color: string): ReactNode[] {

@@ -10,6 +10,7 @@ import { Prompt } from '@/components/kit/Prompt';
 import { Screen } from '@/components/kit/Screen';
 import { SectionHeader } from '@/components/kit/SectionHeader';
 import { Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { useSending } from '@/hooks/meetings/useMinutes';
 import { t } from '@/locales';
 import { ItemCard } from './ItemCard';
@@ -32,6 +33,8 @@ function FinalizeBar({ meeting }: { meeting: Meeting }): ReactElement | null {
 
 export function MeetingDetail({ meeting }: { meeting: Meeting }): ReactElement {
   const { id, items, can } = meeting;
+  // At large text a fixed bar would cover a third of the screen, so it follows the items.
+  const { tight } = useRoom();
   const edit = (): void => router.push(`/meetings/${id}/edit`);
   const add = { label: t('meetings.addItem'), onPress: () => router.push(`/meetings/${id}/item`) };
   return (
@@ -55,8 +58,9 @@ export function MeetingDetail({ meeting }: { meeting: Meeting }): ReactElement {
           ))}
           {items.length === 0 && <Prompt icon={ClipboardList} message={t('meetings.noItems')} />}
         </View>
+        {tight && <FinalizeBar meeting={meeting} />}
       </ScrollView>
-      <FinalizeBar meeting={meeting} />
+      {!tight && <FinalizeBar meeting={meeting} />}
     </Screen>
   );
 }

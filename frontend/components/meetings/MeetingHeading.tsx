@@ -11,7 +11,7 @@ import { Card } from '@/components/kit/Card';
 import { Tag } from '@/components/kit/Chip';
 import { Facts } from '@/components/kit/Facts';
 import { Notice } from '@/components/kit/Notice';
-import { Paragraph, Text } from '@/components/kit/Text';
+import { alignmentOf, Paragraph, Text } from '@/components/kit/Text';
 import { unsentNotes } from '@/hooks/meetings/useMinutes';
 import { t } from '@/locales';
 import { listed, weekdayDate } from '@/locales/format';
@@ -25,7 +25,7 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
       <Card kind="hero" className="gap-3 p-4">
         <View>
           {project && (
-            <Text variant="note" color="onSurfaceVariant">
+            <Text variant="note" color="onSurfaceVariant" align={alignmentOf(title)}>
               {project.name}
             </Text>
           )}

@@ -8,6 +8,7 @@ import { FigureRow } from '@/components/kit/Figures';
 import { Row } from '@/components/kit/Row';
 import { Sheet } from '@/components/kit/Sheet';
 import { Tap } from '@/components/kit/Tap';
+import { useRoom } from '@/components/kit/useRoom';
 import { t } from '@/locales';
 import { listed, shortDate } from '@/locales/format';
 import { BudgetCard } from './BudgetCard';
@@ -55,6 +56,7 @@ interface OverviewProps {
 
 export function Overview({ project, onTasks }: OverviewProps): ReactElement {
   const { name, members, task_counts } = project;
+  const { tight } = useRoom();
   const clients = members.filter(({ role }) => role === 'client');
   const others = members.filter(({ role }) => role !== 'client');
   // A client is not told who has which role.
@@ -81,7 +83,7 @@ export function Overview({ project, onTasks }: OverviewProps): ReactElement {
       </Card>
       <Facts
         facts={[
-          [t('projects.name'), project.budget && name.length > HEADER_FITS && name],
+          [t('projects.name'), project.budget && (tight || name.length > HEADER_FITS) && name],
           [t('projects.dates'), period(project)],
           [othersTitle, others.length > 0 && <People title={othersTitle} people={others} />],
           [t('projects.clients'), listed(clients.map(displayName))],

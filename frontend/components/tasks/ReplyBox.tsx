@@ -11,6 +11,7 @@ import { IconButton } from '@/components/kit/Button';
 import { Icon } from '@/components/kit/Icon';
 import { Notice } from '@/components/kit/Notice';
 import { inputScript, Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { direction } from '@/device/direction';
 import { useReplyBox } from '@/hooks/tasks/useReplyBox';
 import { t } from '@/locales';
@@ -22,6 +23,7 @@ const COUNTED_FROM = limits.longText * 0.9;
 function GrowingInput(props: { value: string; onType: (typed: string) => void }): ReactElement {
   const { value, onType } = props;
   const palette = usePalette();
+  const { tight } = useRoom();
   return (
     <View className="max-h-36 flex-1 overflow-hidden rounded-control border border-outline bg-surface-container-high">
       {/* This unseen copy sets the height, since a browser's input does not grow with its text. */}
@@ -31,7 +33,7 @@ function GrowingInput(props: { value: string; onType: (typed: string) => void })
       <TextInput
         multiline
         aria-label={t('tasks.writeReply')}
-        placeholder={t('tasks.writeReply')}
+        placeholder={t(tight ? 'tasks.writeReplyShort' : 'tasks.writeReply')}
         placeholderTextColor={palette.onSurfaceVariant}
         value={value}
         onChangeText={onType}

@@ -16,6 +16,7 @@ import { Tag } from '@/components/kit/Chip';
 import { Prose } from '@/components/kit/Prose';
 import { Tap } from '@/components/kit/Tap';
 import { Paragraph, Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { useTaskActions } from '@/hooks/tasks/useTaskActions';
 import { t } from '@/locales';
@@ -119,24 +120,32 @@ function Summary({ task: { project, title, description } }: { task: Task }): Rea
 /** Where room is short, its text scrolls and its button stays. */
 export function TaskCard({ task, today }: TaskCardProps): ReactElement {
   const { assignees } = task;
-  const names = assignees.map((one) => displayName({ ...one, name: firstName(one.name) }));
+  const { tight } = useRoom();
+  const names =
+    listed(assignees.map((one) => displayName({ ...one, name: firstName(one.name) }))) ||
+    t('tasks.unassigned');
+  const namesBeside = !tight && assignees.length <= NAMES_BESIDE_BUTTON;
   return (
     <Card kind="hero" className="max-h-[60%]">
       <ScrollView className="rounded-t-hero" contentContainerClassName="gap-2.5 px-4 pt-4">
         <Summary task={task} />
         <Tags task={task} today={today} />
-        {assignees.length > NAMES_BESIDE_BUTTON && (
+        {!namesBeside && (
           <Text variant="note" color="onSurfaceVariant">
-            {listed(names)}
+            {names}
           </Text>
         )}
       </ScrollView>
       <View className="flex-row items-center gap-2 px-4 pb-4 pt-2.5">
-        <Avatars people={assignees} />
-        <Text variant="note" color="onSurfaceVariant" numberOfLines={2} className="flex-1">
-          {assignees.length <= NAMES_BESIDE_BUTTON && (listed(names) || t('tasks.unassigned'))}
-        </Text>
-        <View className="max-w-[60%]">
+        {!tight && (
+          <>
+            <Avatars people={assignees} />
+            <Text variant="note" color="onSurfaceVariant" numberOfLines={2} className="flex-1">
+              {namesBeside && names}
+            </Text>
+          </>
+        )}
+        <View className={tight ? 'flex-1' : 'max-w-[60%]'}>
           <StatusControl task={task} />
         </View>
       </View>
