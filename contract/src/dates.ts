@@ -1,4 +1,5 @@
 const DAY_MS = 86_400_000;
+const WEEK_DAYS = 7;
 
 export const agencyTimeZone = 'Asia/Kuwait';
 
@@ -27,13 +28,13 @@ export interface DueRange {
 export const dueRanges = (today: string): Record<DueGroup, DueRange> => ({
   overdue: { due_before: today },
   today: { due_from: today, due_before: addDays(today, 1) },
-  week: { due_from: addDays(today, 1), due_before: addDays(today, 8) },
-  later: { due_from: addDays(today, 8) },
+  week: { due_from: addDays(today, 1), due_before: addDays(today, WEEK_DAYS + 1) },
+  later: { due_from: addDays(today, WEEK_DAYS + 1) },
   undated: { undated: true },
 });
 
 export function dueGroupOf(due: string | null, today: string): DueGroup {
   if (due === null) return 'undated';
-  const ranges = dueRanges(today);
-  return dueGroups.find((group) => due < (ranges[group].due_before ?? '')) ?? 'later';
+  if (due <= today) return due < today ? 'overdue' : 'today';
+  return daysBetween(today, due) <= WEEK_DAYS ? 'week' : 'later';
 }

@@ -1,4 +1,10 @@
-import { MutationCache, QueryCache, QueryClient, type InfiniteData } from '@tanstack/react-query';
+import {
+  MutationCache,
+  notifyManager,
+  QueryCache,
+  QueryClient,
+  type InfiniteData,
+} from '@tanstack/react-query';
 import {
   persistQueryClient,
   type PersistedClient,
@@ -23,6 +29,9 @@ declare module '@tanstack/react-query' {
 const MINUTE = 60_000;
 const kept = { queries: 120, pages: 2, characters: 2_000_000, age: 30 * 24 * 60 * MINUTE };
 const SAVE_DELAY_MS = 400;
+
+// With the default timer, a tap's effect would miss the frame that the tap itself draws.
+notifyManager.setScheduler(queueMicrotask);
 
 export const createQueryClient = (): QueryClient =>
   new QueryClient({

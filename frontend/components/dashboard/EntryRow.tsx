@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Prompt, type PromptProps } from '@/components/kit/Prompt';
+import { memoByValue } from '@/components/kit/memo-by-value';
 import { SectionHeader } from '@/components/kit/SectionHeader';
 import type { Entry } from '@/hooks/dashboard/entries';
 import type { TaskActions } from '@/hooks/tasks/useTaskActions';
@@ -9,13 +9,16 @@ import { TaskRow } from '../tasks/TaskRow';
 import { AwaitingHeader } from './AwaitingHeader';
 
 interface EntryRowProps {
-  entry: Entry;
+  entry: Exclude<Entry, { type: 'noTasks' }>;
   today: string;
   actions: TaskActions;
-  idle: PromptProps;
 }
 
-export function EntryRow({ entry, today, actions, idle }: EntryRowProps): ReactElement {
+export const EntryRow = memoByValue(function EntryRow({
+  entry,
+  today,
+  actions,
+}: EntryRowProps): ReactElement {
   switch (entry.type) {
     case 'awaiting':
       return <AwaitingHeader count={entry.count} />;
@@ -25,7 +28,5 @@ export function EntryRow({ entry, today, actions, idle }: EntryRowProps): ReactE
       return <SectionHeader {...dueSection(entry.group)} count={entry.count} />;
     case 'task':
       return <TaskRow task={entry.task} today={today} actions={actions} />;
-    case 'noTasks':
-      return <Prompt {...idle} />;
   }
-}
+});

@@ -2,7 +2,7 @@ import dayjs from 'dayjs';
 import { router } from 'expo-router';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { Platform, View } from 'react-native';
 import { IconButton } from '@/components/kit/Button';
 import { Text } from '@/components/kit/Text';
@@ -36,7 +36,7 @@ function RefreshButton({ reload }: Pick<GreetingProps, 'reload'>): ReactElement 
   );
 }
 
-export function Greeting({ today, reload }: GreetingProps): ReactElement {
+export const Greeting = memo(function Greeting({ today, reload }: GreetingProps): ReactElement {
   const { narrow, tight } = useRoom();
   const variant = tight ? 'section' : narrow ? 'headline' : 'figure';
   return (
@@ -58,4 +58,4 @@ export function Greeting({ today, reload }: GreetingProps): ReactElement {
       />
     </View>
   );
-}
+});

@@ -1,5 +1,12 @@
 import { clsx } from 'clsx';
-import { useEffectEvent, useLayoutEffect, useRef, useState, type ReactElement } from 'react';
+import {
+  useDeferredValue,
+  useEffectEvent,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactElement,
+} from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { direction } from '@/device/direction';
 import { Directed } from './Directed';
@@ -53,6 +60,12 @@ export function Pager({ pages }: { pages: PagerPage[] }): ReactElement {
   const scroller = useRef<ScrollView>(null);
   const [width, setWidth] = useState(useWindowDimensions().width);
   const [current, setCurrent] = useState(0);
+  // Pages out of sight are drawn after the frame that the person is waiting for.
+  const unhurried = useDeferredValue(pages, []);
+  const drawn = pages.map(({ title, content }, index) => ({
+    title,
+    content: index === current ? content : unhurried[index]?.content,
+  }));
   const fromLeft = (index: number): number =>
     direction === 'rtl' ? pages.length - 1 - index : index;
   const turnTo = (index: number, animated: boolean): void =>
@@ -60,7 +73,9 @@ export function Pager({ pages }: { pages: PagerPage[] }): ReactElement {
   const keepPage = (): void => turnTo(current, false);
   // A browser ignores `contentOffset`, and would paint the last page first.
   const onMount = useEffectEvent(keepPage);
-  useLayoutEffect(() => onMount(), []);
+  useLayoutEffect(() => {
+    if (direction === 'rtl') onMount();
+  }, []);
 
   return (
     <View className={clsx(pages.length === 1 && 'pb-2')}>
@@ -80,7 +95,7 @@ export function Pager({ pages }: { pages: PagerPage[] }): ReactElement {
               setCurrent(fromLeft(Math.round(contentOffset.x / width)));
           }}
         >
-          {(direction === 'rtl' ? [...pages].reverse() : pages).map(({ title, content }) => (
+          {(direction === 'rtl' ? drawn.reverse() : drawn).map(({ title, content }) => (
             <Directed key={title} to={direction} style={{ width, flexGrow: 1 }}>
               {content}
             </Directed>

@@ -66,7 +66,7 @@ export function RecordList<Item extends { id: string }>(
         stickyHeaderIndices={sticky}
         // Android crashes when it clips rows under sticky headers.
         removeClippedSubviews={false}
-        initialNumToRender={12}
+        initialNumToRender={header ? 8 : 12}
         windowSize={7}
         onEndReached={() => setEndReachedAt(data?.length)}
         onEndReachedThreshold={1}

@@ -1,9 +1,10 @@
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useState, type ReactElement } from 'react';
 import { EntryRow } from '@/components/dashboard/EntryRow';
 import { Greeting } from '@/components/dashboard/Greeting';
 import { idlePrompt } from '@/components/dashboard/prompts';
 import { QuickTask } from '@/components/dashboard/QuickTask';
 import { SummaryPager } from '@/components/dashboard/SummaryPager';
+import { Prompt } from '@/components/kit/Prompt';
 import { RecordList } from '@/components/kit/RecordList';
 import { Screen } from '@/components/kit/Screen';
 import { isHeader } from '@/hooks/dashboard/entries';
@@ -16,6 +17,8 @@ export default function DashboardScreen(): ReactElement {
   const { today, summary, list } = useToDo();
   const actions = useTaskActions();
   const [adding, setAdding] = useState(false);
+  // The add button's form is built after the first frame.
+  const painted = useDeferredValue(true, false);
   const idle = idlePrompt(account, summary?.counts, () => setAdding(true));
   return (
     <Screen tab>
@@ -29,12 +32,16 @@ export default function DashboardScreen(): ReactElement {
             {summary && <SummaryPager {...summary} />}
           </>
         }
-        renderItem={(entry) => (
-          <EntryRow entry={entry} today={today} actions={actions} idle={idle} />
-        )}
+        renderItem={(entry) =>
+          entry.type === 'noTasks' ? (
+            <Prompt {...idle} />
+          ) : (
+            <EntryRow entry={entry} today={today} actions={actions} />
+          )
+        }
         empty={idle}
       />
-      {account.can.create_task && (
+      {account.can.create_task && painted && (
         <QuickTask today={today} open={adding} onOpenChange={setAdding} />
       )}
     </Screen>
