@@ -13,11 +13,13 @@ export function rebased<Values extends FieldValues>(
   mine: Values,
   theirs: Values,
 ): Values {
-  const changes = Object.entries<unknown>(changedFields(opened, mine)).map(([name, value]) => [
-    name,
-    Array.isArray(value) ? mergedList(opened[name], value, theirs[name]) : value,
-  ]);
-  return { ...theirs, ...Object.fromEntries(changes) };
+  const merged: Record<string, unknown> = {};
+  for (const [name, value] of Object.entries<unknown>(changedFields(opened, mine))) {
+    merged[name] = Array.isArray(value)
+      ? mergedList(opened[name] as string[], value as string[], theirs[name] as string[])
+      : value;
+  }
+  return { ...theirs, ...merged };
 }
 
 /** Fills the form for a second try, in which only what differs from `theirs` counts as unsaved. */
