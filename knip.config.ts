@@ -14,7 +14,7 @@ export default {
       ],
     },
     contract: { includeEntryExports: true },
-    backend: {},
+    backend: { entry: ['test/releases/freeze.ts'] },
     frontend: {
       // Metro picks a `.web` twin by its name, so nothing imports one.
       entry: ['**/*.web.{ts,tsx}', 'test/harness/backend.mts'],
