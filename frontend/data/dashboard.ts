@@ -3,13 +3,11 @@ import { taskRoutes, type Task } from '@diwan/contract/tasks';
 import { useMemo, useState } from 'react';
 import type { Loadable, PagedList } from '@/components/kit/loadable';
 import { deviceToday } from '@/stores/today';
+import { dashboardKey } from './dashboard-key';
 import { call } from './http';
 import { usePages, useRead } from './queries';
 import { comesBefore } from './task-order';
 import { taskKeys } from './tasks';
-
-// The date stays out of the key, so that yesterday's answer still paints.
-export const dashboardKey = ['dashboard'] as const;
 
 const mine = { mine: true, status: 'open' } as const;
 

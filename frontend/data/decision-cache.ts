@@ -5,7 +5,7 @@ import type { MeetingItem } from '@diwan/contract/meeting-items';
 import type { Page } from '@diwan/contract/paging';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { approvalKeys, type ApprovalFilters } from './approvals';
-import { dashboardKey } from './dashboard';
+import { dashboardKey } from './dashboard-key';
 import { expenseKeys } from './expenses';
 import { editPages } from './queries';
 

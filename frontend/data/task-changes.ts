@@ -6,7 +6,7 @@ import type { Task } from '@diwan/contract/tasks';
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { currentSession } from '@/stores/session';
 import { deviceToday } from '@/stores/today';
-import { dashboardKey } from './dashboard';
+import { dashboardKey } from './dashboard-key';
 import { placed } from './task-order';
 import { taskKeys, type TaskListFilters } from './tasks';
 

@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { QuestionDialog } from '@/components/kit/Dialog';
 import { Prompt } from '@/components/kit/Prompt';
+import { Guarded } from '@/components/shell/Guarded';
 import { usePush } from '@/hooks/alerts/usePush';
 import { AccountContext } from '@/hooks/shell/useAccount';
 import { useWorkspace } from '@/hooks/shell/useWorkspace';
@@ -25,7 +26,10 @@ function Workspace({ token, user }: Session): ReactElement {
   return (
     <AccountContext value={user}>
       <Portal.Host>
-        <Stack screenOptions={{ headerShown: false }} />
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ route, children }) => <Guarded name={route.name}>{children}</Guarded>}
+        />
         <QuestionDialog />
       </Portal.Host>
     </AccountContext>

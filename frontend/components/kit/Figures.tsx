@@ -16,7 +16,7 @@ export interface FigureProps {
 export function Figure({ label, value, color, large, onPress }: FigureProps): ReactElement {
   return (
     <Tap aria-label={`${label}: ${value}`} onPress={() => onPress()} className="items-center px-1">
-      <Text variant="note" color="onSurfaceVariant" align="center">
+      <Text variant="note" color="onSurfaceVariant" align="center" maxFontSizeMultiplier={1.5}>
         {label}
       </Text>
       <Text variant={large ? 'hero' : 'figure'} color={color}>
@@ -28,10 +28,10 @@ export function Figure({ label, value, color, large, onPress }: FigureProps): Re
 
 export function FigureRow({ figures }: { figures: FigureProps[] }): ReactElement {
   return (
-    <View className="flex-row items-center">
+    <View className="flex-row items-end">
       {figures.map((figure, index) => (
         <Fragment key={figure.label}>
-          {index > 0 && <View className="h-8 w-px bg-outline-variant" />}
+          {index > 0 && <View className="h-8 w-px self-center bg-outline-variant" />}
           <View className="flex-1">
             <Figure {...figure} />
           </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { Disc, Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useRoom } from './useRoom';
 
 interface RowProps {
   title: string;
@@ -41,19 +42,20 @@ export function Row(props: RowProps): ReactElement {
     onPress,
     onLongPress,
   } = props;
+  const { tight } = useRoom();
   const layout = 'flex-1 flex-row items-center gap-3 self-stretch py-2.5';
   const content = (
     <>
       {icon ? <Disc icon={icon} /> : leading}
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
-          <Text variant="title" numberOfLines={2} className="shrink">
+          <Text variant="title" numberOfLines={tight ? 4 : 2} className="shrink">
             {title}
           </Text>
           {marks}
         </View>
         {note ? (
-          <Text variant="note" color="onSurfaceVariant" numberOfLines={1}>
+          <Text variant="note" color="onSurfaceVariant" numberOfLines={tight ? 2 : 1}>
             {note}
           </Text>
         ) : null}

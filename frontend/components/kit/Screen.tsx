@@ -68,6 +68,7 @@ export function Screen({ title, tab, actions, children }: ScreenProps): ReactEle
               variant={tab ? 'display' : 'headline'}
               color="primary"
               numberOfLines={1}
+              maxFontSizeMultiplier={1.3}
               className="flex-1"
             >
               {title}
