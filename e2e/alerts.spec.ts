@@ -76,3 +76,13 @@ test('without the live connection, the poll brings each alert once', async ({ ag
   await alertsTab(page).click();
   expect(await page.getByRole('alert').count()).toBe(0);
 });
+
+test('an English alert that opens with an Arabic name reads from the left', async ({
+  agency,
+  open,
+}) => {
+  const { staff } = agency;
+  await assign({ manager: await agency.hire('manager', 'هيا بدر'), staff }, 'Proofs');
+  const page = await open(staff, '/alerts');
+  await expect(shown(page, 'assigned you: Proofs')).toHaveCSS('direction', 'ltr');
+});

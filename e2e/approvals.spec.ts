@@ -176,3 +176,14 @@ test('offline, a decision is blocked and its row and reason stay', async ({ agen
   await expect(page.getByLabel('Reason (optional)')).toHaveValue('No receipt');
   expect(await statusOf(agency, expense)).toBe('pending');
 });
+
+test('the inbox offers its filter only to those who decide expenses', async ({ agency, open }) => {
+  for (const [person, tabs] of [
+    [agency.manager, 1],
+    [agency.staff, 0],
+  ]) {
+    const page = await open(person, '/inbox');
+    await expect(shown(page, 'Nothing is waiting for your approval.').first()).toBeVisible();
+    await expect(page.getByRole('tab', { name: 'Expenses' })).toHaveCount(tabs);
+  }
+});

@@ -182,3 +182,12 @@ test('a client whose task is no longer shared loses it at once', async ({ agency
   await button(page, 'Back').click();
   await expect(shown(page, 'Tasks that the agency shares with you')).toBeVisible();
 });
+
+test('the thread says when a task is left with no assignee', async ({ agency, open }) => {
+  const { manager, staff } = agency;
+  const project = await agency.project([staff]);
+  const task = await assign(manager, [staff], 'Proofs', { project_id: project.id });
+  await manager.edit(`/projects/${project.id}`, { version: 1, member_ids: [] });
+  const page = await open(manager, `/tasks/${task.id}`);
+  await expect(shown(page, 'Dana left the task with no assignee')).toBeVisible();
+});

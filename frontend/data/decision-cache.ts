@@ -7,6 +7,7 @@ import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { approvalKeys, type ApprovalFilters } from './approvals';
 import { dashboardKey } from './dashboard-key';
 import { expenseKeys } from './expenses';
+import { meetingKeys } from './meetings';
 import { editPages } from './queries';
 
 const placeOf = ({ created_at, id }: Approval): string => created_at + id;
@@ -60,7 +61,7 @@ export function showDecision(client: QueryClient, record: Approval, waiting = 0)
     client.setQueryData<Expense>(expenseKeys.detail(record.id), (cached) => cached && record);
   } else {
     client.setQueryData<{ items: MeetingItem[] }>(
-      ['meeting', 'detail', record.meeting_id],
+      meetingKeys.detail(record.meeting_id),
       (meeting) => meeting && { ...meeting, items: swapped(meeting.items, record) },
     );
   }
