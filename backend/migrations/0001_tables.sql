@@ -273,9 +273,9 @@ ALTER TABLE "users" ADD CONSTRAINT "users_invited_by_users_id_fk" FOREIGN KEY ("
 CREATE INDEX "sessions_by_user" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_by_email" ON "sign_in_codes" USING btree ("email","created_at");--> statement-breakpoint
 CREATE INDEX "assets_in_order" ON "assets" USING btree ("created_at","id");--> statement-breakpoint
-CREATE INDEX "expenses_in_order" ON "expenses" USING btree ("spent_on","created_at","id");--> statement-breakpoint
-CREATE INDEX "expenses_by_project" ON "expenses" USING btree ("project_id","status","amount");--> statement-breakpoint
-CREATE INDEX "expenses_by_creator" ON "expenses" USING btree ("created_by");--> statement-breakpoint
+CREATE INDEX "expenses_in_order" ON "expenses" USING btree ("spent_on","created_at","id","status");--> statement-breakpoint
+CREATE INDEX "expenses_by_project" ON "expenses" USING btree ("project_id","status","amount","spent_on","created_at","id");--> statement-breakpoint
+CREATE INDEX "expenses_by_creator" ON "expenses" USING btree ("created_by","spent_on","created_at","id","status");--> statement-breakpoint
 CREATE INDEX "expenses_awaiting" ON "expenses" USING btree ("created_at","id") WHERE status = 'pending';--> statement-breakpoint
 CREATE INDEX "files_in_order" ON "files" USING btree ("created_at","id");--> statement-breakpoint
 CREATE INDEX "files_by_owner" ON "files" USING btree ("owner_id");--> statement-breakpoint

@@ -3,7 +3,6 @@ import type { PageQuery } from '@diwan/contract/paging';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { all, bool, count, literal, one } from '../core/database/json';
 import { keyset, type Listing } from '../core/database/paging';
-import { perRole } from '../core/database/per-role';
 import type { Viewer } from '../core/viewer';
 import { isPending, type Decidable } from '../decisions/views';
 import { mayDecideExpense } from '../expenses/policy';
@@ -21,8 +20,8 @@ interface Inbox {
 }
 
 const inboxes: Inbox[] = [
-  { kind: 'meeting_item', table: meetingItems, view: perRole(itemView), mayDecide: mayDecideItem },
-  { kind: 'expense', table: expenses, view: perRole(expenseView), mayDecide: mayDecideExpense },
+  { kind: 'meeting_item', table: meetingItems, view: itemView, mayDecide: mayDecideItem },
+  { kind: 'expense', table: expenses, view: expenseView, mayDecide: mayDecideExpense },
 ];
 
 const awaiting = (viewer: Viewer, { table, mayDecide }: Inbox): SQL =>

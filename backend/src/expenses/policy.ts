@@ -1,18 +1,16 @@
 import { eq, type SQL } from 'drizzle-orm';
-import { all, bool, either } from '../core/database/json';
+import { bool, either } from '../core/database/json';
 import { isEmployee, isManager, type Subject } from '../core/viewer';
 import { memberOf } from '../projects/policy';
 import { expenses } from './tables';
 
+export function waysToSeeExpense(subject: Subject): SQL[] {
+  if (isManager(subject) || !isEmployee(subject)) return [bool(isManager(subject))];
+  return [eq(expenses.created_by, subject.id), memberOf(subject, expenses.project_id)];
+}
+
 export const expenseVisible = (subject: Subject): SQL<boolean> =>
-  all(
-    isEmployee(subject),
-    either(
-      isManager(subject),
-      eq(expenses.created_by, subject.id),
-      memberOf(subject, expenses.project_id),
-    ),
-  );
+  either(...waysToSeeExpense(subject));
 
 export const mayRecordExpenses = isEmployee;
 

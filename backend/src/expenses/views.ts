@@ -1,17 +1,18 @@
 import type { Expense, ExpenseQuery } from '@diwan/contract/expenses';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { all, columns, json, when } from '../core/database/json';
-import type { Listing } from '../core/database/paging';
+import { onPage, type Listing, type Order } from '../core/database/paging';
+import { perRole } from '../core/database/per-role';
 import type { Viewer } from '../core/viewer';
 import { decisionAbilities, decisionFields, isPending } from '../decisions/views';
 import { attachmentsOf } from '../files/views';
 import { ofProject, projectLabel } from '../projects/labels';
 import { asMoney, remaining } from '../projects/spending';
 import { person } from '../users/views';
-import { expenseVisible, mayDecideExpense, mayEditExpense } from './policy';
+import { mayDecideExpense, mayEditExpense, waysToSeeExpense } from './policy';
 import { expenses } from './tables';
 
-export function expenseView(viewer: Viewer): SQL<Expense> {
+export const expenseView = perRole((viewer): SQL<Expense> => {
   const wouldLeave = ofProject(
     viewer,
     expenses.project_id,
@@ -30,15 +31,22 @@ export function expenseView(viewer: Viewer): SQL<Expense> {
       edit: all(sql`${expenses.status} <> 'approved'`, mayEditExpense(viewer)),
     }),
   });
-}
+});
 
-export const expenseListing = (viewer: Viewer, query: ExpenseQuery): Listing<Expense> => ({
-  select: expenseView(viewer),
-  from: expenses,
-  where: all(
-    expenseVisible(viewer),
+export function expenseListing(viewer: Viewer, query: ExpenseQuery): Listing<Expense> {
+  const order: Order = {
+    by: [expenses.spent_on, expenses.created_at, expenses.id],
+    descending: true,
+  };
+  const filters = all(
     when(query.status, (status) => eq(expenses.status, status)),
     when(query.project_id, (id) => eq(expenses.project_id, id)),
-  ),
-  order: { by: [expenses.spent_on, expenses.created_at, expenses.id], descending: true },
-});
+  );
+  const ways = waysToSeeExpense(viewer).map((visible) => all(visible, filters));
+  return {
+    select: expenseView(viewer),
+    from: expenses,
+    where: onPage(expenses, ways, order, query),
+    order,
+  };
+}

@@ -1,7 +1,7 @@
 import type { MeetingItem } from '@diwan/contract/meeting-items';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { columns, json, one } from '../core/database/json';
-import type { Viewer } from '../core/viewer';
+import { perRole } from '../core/database/per-role';
 import { decisionAbilities, decisionFields } from '../decisions/views';
 import { projectLabel } from '../projects/labels';
 import { optionalPerson, person } from '../users/views';
@@ -11,7 +11,7 @@ import { meetingItems, meetings } from './tables';
 const ofMeeting = <Value>(value: Column | SQL): SQL<Value> =>
   sql`${one(value, meetings, eq(meetings.id, meetingItems.meeting_id))}`;
 
-export const itemView = (viewer: Viewer): SQL<MeetingItem> =>
+export const itemView = perRole((viewer): SQL<MeetingItem> =>
   json({
     ...columns(meetingItems, 'id', 'meeting_id', 'text', 'owner_id', 'created_at'),
     ...decisionFields(viewer, meetingItems),
@@ -20,4 +20,5 @@ export const itemView = (viewer: Viewer): SQL<MeetingItem> =>
     owner: optionalPerson(viewer, meetingItems.owner_id),
     creator: person(viewer, meetingItems.created_by),
     can: json(decisionAbilities(viewer, meetingItems, mayDecideItem(viewer))),
-  });
+  }),
+);
