@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { amount, money } from './amounts';
 import { day, id, line, optionalLine } from './fields';
 import { fileIds, storedFile } from './files';
 import { abilities, person } from './mentions';
-import { amount, money } from './money';
 import { pageOf, pageQuery } from './paging';
 import type { Routes } from './route';
 

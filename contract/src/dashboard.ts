@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { money } from './amounts';
 import { approval } from './approvals';
 import { dueGroups } from './dates';
 import { day } from './fields';
-import { money } from './money';
 import type { Routes } from './route';
 import { task } from './tasks';
 

@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import { amount, money } from './amounts';
 import { decision, decisionActions, decisionInput, decisionStatus } from './decisions';
 import { day, id, line, longText, optionalLine, version } from './fields';
 import { fileIds, storedFile } from './files';
 import { abilities, person, projectLabel } from './mentions';
-import { amount, money } from './money';
 import { pageOf, pageQuery } from './paging';
 import type { Routes } from './route';
 

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { amount, budgetUse, fromFils, groupThousands, toFils } from './money';
+import { amount } from './amounts';
+import { budgetUse, fromFils, groupThousands, toFils } from './money';
 import { describeIssue } from './problems';
 
 const read = (typed) => {

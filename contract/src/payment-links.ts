@@ -1,9 +1,9 @@
 import * as z from 'zod';
+import { amount, money } from './amounts';
 import { latinDigits } from './digits';
 import { id, line } from './fields';
 import { abilities, person, projectLabel } from './mentions';
 import { optionalMobile } from './mobile';
-import { amount, money } from './money';
 import { pageOf, pageQuery } from './paging';
 import { problem } from './problems';
 import type { Routes } from './route';

@@ -1,8 +1,8 @@
 import * as z from 'zod';
+import { amount, money } from './amounts';
 import { day, id, ids, line, search, version } from './fields';
 import { limits } from './limits';
 import { abilities, person } from './mentions';
-import { amount, money } from './money';
 import { pageOf, pageQuery } from './paging';
 import { problem } from './problems';
 import type { Routes } from './route';

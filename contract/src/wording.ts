@@ -17,3 +17,10 @@ export function directionOf(text: string): 'ltr' | 'rtl' | undefined {
   if (letter === undefined) return undefined;
   return rightToLeft.test(letter) ? 'rtl' : 'ltr';
 }
+
+const directions = { en: 'ltr', ar: 'rtl' } as const;
+const directionMarks = { en: '\u200e', ar: '\u200f' };
+
+/** Keeps a line in its language's direction when its first letter would turn it. */
+export const anchored = (line: string, locale: Locale): string =>
+  line === '' || directionOf(line) === directions[locale] ? line : directionMarks[locale] + line;

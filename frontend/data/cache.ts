@@ -13,7 +13,7 @@ import {
 import Constants from 'expo-constants';
 import { watchForeground } from '@/device/foreground';
 import { localData } from '@/device/local-data';
-import { currentSession, personalKey } from '@/stores/session';
+import { isSignedIn, personalKey } from '@/stores/session';
 import { toast } from '@/stores/toasts';
 import { failedWith } from './http';
 
@@ -95,7 +95,7 @@ export async function attachStoredCache(
   let unsaved: PersistedClient | undefined;
 
   function save(): void {
-    if (unsaved && currentSession()?.user.id === userId) {
+    if (unsaved && isSignedIn(userId)) {
       void localData.setItem(key, JSON.stringify(bounded(unsaved)));
     }
     unsaved = undefined;

@@ -1,5 +1,5 @@
 import { groupThousands } from '@diwan/contract/money';
-import { directionOf, isolate } from '@diwan/contract/wording';
+import { anchored, isolate } from '@diwan/contract/wording';
 import dayjs from 'dayjs';
 import { currentLocale, t } from '.';
 
@@ -31,18 +31,12 @@ export function moment(instant: string): string {
   return `${yesterday ? t('common.yesterdayLower') : shortDate(instant)} ${time}`;
 }
 
-const directionMarks = { en: '\u200e', ar: '\u200f' };
-
 type Part = string | null | undefined | false;
 
 function joined(parts: Part[], separator: string): string {
   const locale = currentLocale();
   const given = parts.flatMap((part) => (part ? [isolate(part, locale)] : []));
-  const line = given.join(separator);
-  // A mark keeps the line in the interface's direction when its first letter would turn it.
-  return line === '' || directionOf(line) === (locale === 'ar' ? 'rtl' : 'ltr')
-    ? line
-    : directionMarks[locale] + line;
+  return anchored(given.join(separator), locale);
 }
 
 /** "Yousef · Ramadan campaign", in the interface's direction, without the missing parts. */

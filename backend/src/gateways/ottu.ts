@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { amount } from '@diwan/contract/money';
+import { amount } from '@diwan/contract/amounts';
 import * as z from 'zod';
 import type { OttuSettings } from '../core/settings';
 import { callGateway, deadline, refusedBy, type Answer } from './calls';

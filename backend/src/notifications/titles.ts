@@ -1,6 +1,6 @@
 import { groupThousands } from '@diwan/contract/money';
 import type { AlertType } from '@diwan/contract/notifications';
-import { isolate, type Locale, type Wording } from '@diwan/contract/wording';
+import { anchored, isolate, type Locale, type Wording } from '@diwan/contract/wording';
 import type { Outcome } from './tables';
 
 export interface Happening {
@@ -41,5 +41,6 @@ export function titleOf(happening: Happening, locale: Locale): string {
   const { actor, subject, amount } = happening;
   const figure = amount && groupThousands(amount);
   const price = figure ? { en: ` · KWD ${figure}`, ar: ` · ${figure} د.ك` }[locale] : '';
-  return wording(happening, isolate(actor, locale), isolate(subject, locale) + price)[locale];
+  const title = wording(happening, isolate(actor, locale), isolate(subject, locale) + price);
+  return anchored(title[locale], locale);
 }

@@ -45,8 +45,7 @@ export const AlertRow = memo(function AlertRow({ alert, onOpen }: AlertRowProps)
       <Disc icon={icons[type]} color={read ? 'onSurfaceVariant' : 'primary'} />
       <View className="flex-1">
         <Text variant={read ? 'body' : 'title'} numberOfLines={3}>
-          {/* A sentence that opens with a name in the other script keeps the interface's direction. */}
-          {dotted(title)}
+          {title}
         </Text>
         <Text variant="note" color="onSurfaceVariant">
           {dotted(t(`alerts.types.${type}.name`), when)}

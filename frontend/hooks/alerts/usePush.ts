@@ -6,7 +6,7 @@ import { registerDevice } from '@/data/notifications';
 import { pushChannel } from '@/data/push';
 import { clearNotifications } from '@/device/notifications';
 import { useConnection } from '@/stores/connection';
-import { currentSession } from '@/stores/session';
+import { isSignedIn } from '@/stores/session';
 import { useOpenAlert } from './useOpenAlert';
 
 /** Connects the push channel for as long as this person is signed in. */
@@ -39,7 +39,7 @@ export function usePush(userId: string): void {
   // The next person at this device must not read them.
   useEffect(
     () => () => {
-      if (currentSession()?.user.id !== userId) clearNotifications();
+      if (!isSignedIn(userId)) clearNotifications();
     },
     [userId],
   );

@@ -2,11 +2,11 @@ import type { PaymentLink } from '@diwan/contract/payment-links';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { Loadable } from '@/components/kit/loadable';
 import { useCancelPaymentLink, usePaymentLink } from '@/data/payment-links';
+import { useRouteId } from '@/hooks/shell/useRouteId';
 import { t } from '@/locales';
 import { ask } from '@/stores/questions';
 
-export const useShownLink = (): Loadable<PaymentLink> =>
-  usePaymentLink(useLocalSearchParams<{ id: string }>().id);
+export const useRouteLink = (): Loadable<PaymentLink> => usePaymentLink(useRouteId());
 
 interface LinkDetail {
   /** Ends by itself when the link is paid, so that the sheet gives way to the news. */

@@ -1,11 +1,10 @@
 import type { Project, ProjectStatus } from '@diwan/contract/projects';
-import { useLocalSearchParams } from 'expo-router';
 import type { Loadable } from '@/components/kit/loadable';
 import { useProject, useSetProjectStatus } from '@/data/projects';
+import { useRouteId } from '@/hooks/shell/useRouteId';
 import { confirmStatus } from './confirmations';
 
-export const useOpenedProject = (): Loadable<Project> =>
-  useProject(useLocalSearchParams<{ id: string }>().id);
+export const useRouteProject = (): Loadable<Project> => useProject(useRouteId());
 
 export function useStatusChange(project: Project): (status: ProjectStatus) => void {
   const { mutate } = useSetProjectStatus(project);

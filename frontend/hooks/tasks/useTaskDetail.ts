@@ -1,11 +1,9 @@
 import type { TaskResponse } from '@diwan/contract/responses';
 import type { Task } from '@diwan/contract/tasks';
-import { useLocalSearchParams } from 'expo-router';
 import type { Loadable, PagedList } from '@/components/kit/loadable';
 import { useTask } from '@/data/tasks';
 import { useThread } from '@/data/thread';
-
-const useRouteId = (): string => useLocalSearchParams<{ id: string }>().id;
+import { useRouteId } from '@/hooks/shell/useRouteId';
 
 export const useRouteTask = (): Loadable<Task> => useTask(useRouteId());
 

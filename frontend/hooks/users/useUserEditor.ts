@@ -1,15 +1,14 @@
 import { userChanges, type User, type UserChanges } from '@diwan/contract/users';
-import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import type { Loadable } from '@/components/kit/loadable';
 import { usePerson, useUpdatePerson } from '@/data/people';
 import { changedFields } from '@/forms/changed-fields';
 import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
+import { useRouteId } from '@/hooks/shell/useRouteId';
 import { t } from '@/locales';
 import { ask } from '@/stores/questions';
 
-export const useEditedUser = (): Loadable<User> =>
-  usePerson(useLocalSearchParams<{ id: string }>().id);
+export const useRouteUser = (): Loadable<User> => usePerson(useRouteId());
 
 const confirmDeactivation = (name: string): Promise<boolean> =>
   ask({

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { AssetEditor } from '@/components/assets/AssetForms';
 import { LoadedScreen } from '@/components/kit/LoadedScreen';
-import { useOpenAsset } from '@/hooks/assets/useOpenAsset';
+import { useRouteAsset } from '@/hooks/assets/useRouteAsset';
 import { t } from '@/locales';
 
 export default function EditAssetScreen(): ReactElement {
   return (
-    <LoadedScreen title={t('assets.edit')} from={useOpenAsset()}>
+    <LoadedScreen title={t('assets.edit')} from={useRouteAsset()}>
       {(asset) => <AssetEditor asset={asset} />}
     </LoadedScreen>
   );

@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { FilePreview } from '@/components/files/FilePreview';
 import { LoadedScreen } from '@/components/kit/LoadedScreen';
 import { minutesFile } from '@/hooks/meetings/useMinutes';
-import { useOpenMeeting } from '@/hooks/meetings/useOpenMeeting';
+import { useRouteMeeting } from '@/hooks/meetings/useRouteMeeting';
 import { t } from '@/locales';
 
 export default function MinutesScreen(): ReactElement {
   return (
-    <LoadedScreen title={t('meetings.meeting')} from={useOpenMeeting()}>
+    <LoadedScreen title={t('meetings.meeting')} from={useRouteMeeting()}>
       {(meeting) => <FilePreview file={minutesFile(meeting)} />}
     </LoadedScreen>
   );

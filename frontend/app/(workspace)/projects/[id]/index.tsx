@@ -5,12 +5,12 @@ import { IconButton } from '@/components/kit/Button';
 import { LoadedScreen } from '@/components/kit/LoadedScreen';
 import { Screen } from '@/components/kit/Screen';
 import { ProjectTabs } from '@/components/projects/ProjectTabs';
-import { useOpenedProject } from '@/hooks/projects/useProjectDetail';
+import { useRouteProject } from '@/hooks/projects/useProjectDetail';
 import { t } from '@/locales';
 
 export default function ProjectScreen(): ReactElement {
   return (
-    <LoadedScreen title={t('common.project')} from={useOpenedProject()}>
+    <LoadedScreen title={t('common.project')} from={useRouteProject()}>
       {(project) => (
         <Screen
           title={project.name}

@@ -1,8 +1,7 @@
 import type { Asset } from '@diwan/contract/assets';
-import { useLocalSearchParams } from 'expo-router';
 import type { Loadable } from '@/components/kit/loadable';
 import { useAsset } from '@/data/assets';
+import { useRouteId } from '@/hooks/shell/useRouteId';
 
 /** The asset that the route names. */
-export const useOpenAsset = (): Loadable<Asset> =>
-  useAsset(useLocalSearchParams<{ id: string }>().id);
+export const useRouteAsset = (): Loadable<Asset> => useAsset(useRouteId());
