@@ -7,7 +7,7 @@ import CircleCheck from 'lucide-react-native/icons/circle-check';
 import FileText from 'lucide-react-native/icons/file-text';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import MessageSquare from 'lucide-react-native/icons/message-square';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Users from 'lucide-react-native/icons/users';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -23,7 +23,7 @@ const icons: Record<AlertType, LucideIcon> = {
   task_status: CircleCheck,
   item_new: Users,
   minutes: FileText,
-  expense_new: Receipt,
+  expense_new: ReceiptText,
   expense_decided: BadgeCheck,
   payment_paid: Banknote,
 };

@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import Files from 'lucide-react-native/icons/files';
 import Link from 'lucide-react-native/icons/link';
 import Package from 'lucide-react-native/icons/package';
-import Receipt from 'lucide-react-native/icons/receipt';
+import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import Send from 'lucide-react-native/icons/send';
 import Settings from 'lucide-react-native/icons/settings';
 import { useIsDemo } from '@/data/account';
@@ -22,7 +22,7 @@ export function useMenu(): MenuEntry[] {
   const isDemo = useIsDemo();
   return [
     { path: '/meetings', icon: CalendarDays, title: t('settings.menu.meetings') },
-    can.see_expenses && { path: '/expenses', icon: Receipt, title: t('settings.menu.expenses') },
+    can.see_expenses && { path: '/expenses', icon: ReceiptText, title: t('settings.menu.expenses') },
     can.see_assets && { path: '/assets', icon: Package, title: t('settings.menu.assets') },
     can.see_payment_links && {
       path: '/payment-links',
