@@ -16,6 +16,8 @@ const lists = [
 export async function contentsOf(admin) {
   const contents = {};
   for (const path of lists) contents[path] = await admin.list(`${path}?today=2027-01-01`);
+  // An alert is worded when it is read; only what follows its colon was stored.
+  for (const alert of contents['/notifications']) alert.title = alert.title.replace(/^.*?: /, '');
   for (const { id } of contents['/tasks'])
     contents[`thread ${id}`] = await admin.list(`/tasks/${id}/responses`);
   for (const { id } of contents['/meetings'])
