@@ -60,9 +60,8 @@ test('without the live connection, the poll brings each alert once', async ({ ag
   const page = await open(agency.staff, '/alerts');
   await page.clock.install();
   await page.routeWebSocket('**/events', (socket) => socket.close());
-  const started = page.waitForResponse(/\/notifications$/);
-  await page.reload();
-  await started;
+  // The first poll only notes what is already in the feed.
+  await page.reload({ waitUntil: 'networkidle' });
   await expect(button(page, /^Unread.*Brief/)).toBeVisible();
 
   await assign(agency, 'Proofs');

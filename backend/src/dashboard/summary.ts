@@ -12,7 +12,7 @@ import { asMoney, spent } from '../projects/spending';
 import { projects, underWay } from '../projects/tables';
 import { taskFilter } from '../tasks/filters';
 import { deadlines, taskAssignees, tasks, workloads } from '../tasks/tables';
-import { taskVisible } from '../tasks/policy';
+import { waysToSeeTask } from '../tasks/policy';
 import { taskListing } from '../tasks/views';
 import { users } from '../users/tables';
 import { approvalCount, approvalListing } from './approvals';
@@ -23,13 +23,16 @@ const firstApprovals = { limit: 5 };
 const mine: TaskFilters = { mine: true, status: 'open' };
 
 function groupCounts(viewer: Viewer, today: string): SQL<Dashboard['groups']> {
-  const where = all(taskVisible(viewer), taskFilter(viewer, mine));
+  const myTasks = waysToSeeTask(viewer).map(
+    (visible) =>
+      sql`select ${tasks.status}, ${tasks.sort_day} from ${tasks} where ${all(visible, taskFilter(viewer, mine))}`,
+  );
   const ranges = dueRanges(today);
   const counts = dueGroups.map((group) => [
     group,
     sql`count(*) filter (where ${taskFilter(viewer, { status: 'open', ...ranges[group] })})`,
   ]);
-  return sql`(select ${json(Object.fromEntries(counts) as Record<DueGroup, SQL>)} from ${tasks} where ${where})`;
+  return sql`(select ${json(Object.fromEntries(counts) as Record<DueGroup, SQL>)} from (${sql.join(myTasks, sql` union all `)}) tasks)`;
 }
 
 const topBudgets = (viewer: Viewer): SQL<Dashboard['budgets']> =>

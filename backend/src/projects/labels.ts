@@ -1,5 +1,5 @@
 import type { ProjectLabel } from '@diwan/contract/mentions';
-import { eq, type Column, type SQL } from 'drizzle-orm';
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { all, columns, exists, json, one } from '../core/database/json';
 import { notFound } from '../core/refusal';
@@ -12,7 +12,13 @@ export const ofProject = <Value>(
   viewer: Viewer,
   id: Column,
   value: SQL<Value>,
-): SQL<Value | null> => one(value, projects, all(eq(projects.id, id), projectVisible(viewer)));
+): SQL<Value | null> =>
+  // In the lookup's own condition, the viewer's projects would be sorted anew for every row.
+  one(
+    sql<Value>`case when ${projectVisible(viewer)} then ${value} end`,
+    projects,
+    eq(projects.id, id),
+  );
 
 export const projectLabel = (viewer: Viewer, id: Column): SQL<ProjectLabel | null> =>
   ofProject(viewer, id, json(columns(projects, 'id', 'name')));

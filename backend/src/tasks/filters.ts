@@ -1,7 +1,7 @@
 import type { TaskFilters } from '@diwan/contract/tasks';
 import { eq, gte, isNull, lt, sql, type SQL } from 'drizzle-orm';
-import { all, literal, matches, when } from '../core/database/json';
-import { isEmployee, type Viewer } from '../core/viewer';
+import { all, contains, literal, matches, when } from '../core/database/json';
+import { isEmployee, isManager, type Viewer } from '../core/viewer';
 import { noDueDate, taskAssignees, tasks } from './tables';
 
 function assigned(userId: string, status: TaskFilters['status']): SQL {
@@ -9,7 +9,7 @@ function assigned(userId: string, status: TaskFilters['status']): SQL {
     eq(taskAssignees.user_id, userId),
     when(status, () => sql`${taskAssignees.open} = ${sql.raw(String(status === 'open'))}`),
   );
-  return sql`${tasks.id} = any(array(select ${taskAssignees.task_id} from ${taskAssignees} where ${where}))`;
+  return sql`${tasks.id} in (select ${taskAssignees.task_id} from ${taskAssignees} where ${where})`;
 }
 
 /** The one meaning of each filter, shared by the list and by every count that opens it. */
@@ -27,6 +27,7 @@ export function taskFilter(viewer: Viewer, filters: TaskFilters): SQL<boolean> {
     when(filters.due_from, (day) => all(gte(due, day), lt(due, noDueDate))),
     when(filters.due_before, (day) => lt(due, day)),
     when(filters.undated, () => (open ? eq(due, noDueDate) : isNull(due))),
-    when(filters.q, (typed) => matches(tasks.search, typed)),
+    // A member's own projects narrow a search better than the index of all titles does.
+    when(filters.q, (typed) => (isManager(viewer) ? matches : contains)(tasks.search, typed)),
   );
 }

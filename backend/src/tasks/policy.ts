@@ -15,7 +15,7 @@ const assignedTo = ({ id }: Subject): SQL =>
 export const visibleInOwnProject = (subject: Subject): SQL<boolean> =>
   either(isEmployee(subject), sql`${tasks.client_visible}`);
 
-/** The ways in which a person can come to see a task. Each has an index of its own. */
+/** The ways in which a person can come to see a task. None overlaps another, and each has its index. */
 export function waysToSeeTask(subject: Subject): SQL<boolean>[] {
   if (isManager(subject)) return [bool(true)];
   const inOwnProject = all(memberOf(subject, tasks.project_id), visibleInOwnProject(subject));

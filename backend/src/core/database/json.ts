@@ -71,11 +71,14 @@ export const when = <Value>(
 export const among = (column: Column | SQL, ids: string[]): SQL<boolean> =>
   sql`${column} = any(${sql.param(ids)}::uuid[])`;
 
-/** A trigram index helps only with three letters in a row, and is slower than none without. */
+export const contains = (searchKey: Column, words: string): SQL<boolean> =>
+  sql`strpos(${searchKey}, (select search_key(${words}))) > 0`;
+
+/** The same through a trigram index, which helps only with three letters in a row. */
 export const matches = (searchKey: Column, words: string): SQL<boolean> =>
   /[\p{L}\p{N}]{3}/u.test(words)
     ? sql`${searchKey} like search_pattern(${words})`
-    : sql`strpos(${searchKey}, (select search_key(${words}))) > 0`;
+    : contains(searchKey, words);
 
 export const exists = (from: Source, where: SQL): SQL<boolean> =>
   sql`exists (select from ${from} where ${where})`;
