@@ -87,6 +87,8 @@ for (const [locale, forwards] of [
       });
     await touch('touchStart', 0);
     for (const moved of [40, 100, 160, 220, 280]) await touch('touchMove', moved);
+    // The finger rests before it lifts, since a fling's reach depends on the machine's speed.
+    await page.waitForTimeout(300);
     await touch('touchEnd');
     await expect(dots.nth(1)).toHaveAttribute('aria-selected', 'true');
     await expect(bar).toBeInViewport({ ratio: 1 });

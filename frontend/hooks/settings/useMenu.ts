@@ -22,7 +22,11 @@ export function useMenu(): MenuEntry[] {
   const isDemo = useIsDemo();
   return [
     { path: '/meetings', icon: CalendarDays, title: t('settings.menu.meetings') },
-    can.see_expenses && { path: '/expenses', icon: ReceiptText, title: t('settings.menu.expenses') },
+    can.see_expenses && {
+      path: '/expenses',
+      icon: ReceiptText,
+      title: t('settings.menu.expenses'),
+    },
     can.see_assets && { path: '/assets', icon: Package, title: t('settings.menu.assets') },
     can.see_payment_links && {
       path: '/payment-links',
