@@ -26,7 +26,12 @@ function FinalizeBar({ meeting }: { meeting: Meeting }): ReactElement | null {
           {obstacle}
         </Text>
       )}
-      <Button icon={Send} label={t('meetings.finalize')} onPress={send} {...state} />
+      <Button
+        icon={Send}
+        label={t(meeting.status === 'sent' ? 'meetings.sendAgain' : 'meetings.finalize')}
+        onPress={send}
+        {...state}
+      />
     </View>
   );
 }
