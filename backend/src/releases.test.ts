@@ -45,6 +45,11 @@ it.each(releases)('opens all that release %s stored', async (release) => {
     key === 'url' ? expect.any(String) : value,
   );
   expect(await contentsOf(agency.admin)).toMatchObject(expected);
+  const own = (await agency.staff.list('/tasks')).filter(({ assignees }) =>
+    assignees.some(({ id }) => id === agency.staff.id),
+  );
+  expect(own).not.toEqual([]);
+  expect(await agency.staff.list('/tasks?mine=true', 2)).toEqual(own);
   await agency.manager.create('/tasks', {
     title: 'After the upgrade',
     assignee_ids: [agency.staff.id],

@@ -4,6 +4,7 @@ import type { FastifyRequest } from 'fastify';
 import type { Services } from '../core/context';
 import { now } from '../core/database/columns';
 import { all, columns, json, one } from '../core/database/json';
+import { template } from '../core/database/templates';
 import { Refusal } from '../core/refusal';
 import { signal } from '../core/signals';
 import type { Viewer } from '../core/viewer';
@@ -21,20 +22,25 @@ export async function startSession({ db }: Services, userId: string): Promise<st
   return token;
 }
 
+const holderOf = template(
+  one(
+    json({
+      viewer: json(columns(users, 'id', 'role', 'name', 'locale')),
+      // Noting each use would turn every read into a write.
+      idle: sql<boolean>`${sessions.last_used_at} < now() - interval '10 minutes'`,
+    }),
+    sql`${sessions} join ${users} on ${users.id} = ${sessions.user_id}`,
+    all(eq(sessions.token_hash, 'hash'), fresh, sql`${users.active}`),
+  ),
+  ['hash'],
+);
+
 export async function viewerOf({ db }: Services, token: string): Promise<Viewer | undefined> {
-  const thisSession = eq(sessions.token_hash, hash('sha256', token));
-  const found = await db.read(
-    one(
-      json({
-        viewer: json(columns(users, 'id', 'role', 'name', 'locale')),
-        // Noting each use would turn every read into a write.
-        idle: sql<boolean>`${sessions.last_used_at} < now() - interval '10 minutes'`,
-      }),
-      sql`${sessions} join ${users} on ${users.id} = ${sessions.user_id}`,
-      all(thisSession, fresh, sql`${users.active}`),
-    ),
-  );
-  if (found?.idle) await db.orm.update(sessions).set({ last_used_at: now }).where(thisSession);
+  const hashed = hash('sha256', token);
+  const found = await db.read(holderOf([hashed]));
+  if (found?.idle) {
+    await db.orm.update(sessions).set({ last_used_at: now }).where(eq(sessions.token_hash, hashed));
+  }
   return found?.viewer;
 }
 

@@ -5,15 +5,15 @@ import { eq, lt, sql, type SQL } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { all, columns, count, json, many } from '../core/database/json';
 import { keyedItems, toPage } from '../core/database/paging';
-import { perRole } from '../core/database/per-role';
+import { perRole } from '../core/database/templates';
 import { isManager, type Viewer } from '../core/viewer';
 import { projectVisible, seesMoney } from '../projects/policy';
 import { asMoney, spent } from '../projects/spending';
 import { projects, underWay } from '../projects/tables';
-import { taskFilter } from '../tasks/filters';
+import { taskFilter, taskSelection } from '../tasks/filters';
 import { deadlines, taskAssignees, tasks, workloads } from '../tasks/tables';
-import { waysToSeeTask } from '../tasks/policy';
-import { taskListing } from '../tasks/views';
+
+import { taskPage } from '../tasks/views';
 import { users } from '../users/tables';
 import { approvalCount, approvalListing } from './approvals';
 
@@ -23,9 +23,9 @@ const firstApprovals = { limit: 5 };
 const mine: TaskFilters = { mine: true, status: 'open' };
 
 function groupCounts(viewer: Viewer, today: string): SQL<Dashboard['groups']> {
-  const myTasks = waysToSeeTask(viewer).map(
-    (visible) =>
-      sql`select ${tasks.status}, ${tasks.sort_day} from ${tasks} where ${all(visible, taskFilter(viewer, mine))}`,
+  const { candidates, ways } = taskSelection(viewer, mine);
+  const myTasks = ways.map(
+    (way) => sql`select ${tasks.status}, ${tasks.sort_day} from ${candidates} where ${way}`,
   );
   const ranges = dueRanges(today);
   const counts = dueGroups.map((group) => [
@@ -52,8 +52,8 @@ function team(today: string): SQL<NonNullable<Dashboard['team']>> {
     taskAssignees,
     all(
       eq(taskAssignees.user_id, users.id),
-      sql`${taskAssignees.open}`,
-      lt(taskAssignees.due_date, today),
+      sql`${taskAssignees.status} = 'open'`,
+      lt(taskAssignees.sort_day, today),
     ),
   );
   return json({
@@ -68,25 +68,24 @@ function team(today: string): SQL<NonNullable<Dashboard['team']>> {
 }
 
 /** One statement, so that every count and list comes from the same moment. */
-const everything = perRole((viewer, today) => {
-  const myTasks = taskListing(viewer, { ...mine, ...firstTasks });
-  return json({
+const everything = perRole((viewer, today: string) =>
+  json({
     groups: groupCounts(viewer, today),
     activeProjects: count(
       projects,
       all(sql`${projects.status} = 'active'`, projectVisible(viewer)),
     ),
     awaiting: approvalCount(viewer),
-    tasks: keyedItems(myTasks, firstTasks),
+    tasks: taskPage(viewer, { ...mine, ...firstTasks }),
     approvals: keyedItems(approvalListing(viewer, firstApprovals), firstApprovals),
     budgets: topBudgets(viewer),
     team: isManager(viewer) ? team(today) : undefined,
-  });
-});
+  }),
+);
 
 export async function readDashboard({ db, viewer }: Context, today: string): Promise<Dashboard> {
   const found = await db.read(everything(viewer, today));
-  const taskPage = toPage(found.tasks, firstTasks.limit);
+  const { items, next_cursor } = toPage(found.tasks, firstTasks.limit);
   return {
     counts: {
       active_projects: found.activeProjects,
@@ -95,8 +94,8 @@ export async function readDashboard({ db, viewer }: Context, today: string): Pro
       awaiting_approval: found.awaiting,
     },
     groups: found.groups,
-    tasks: taskPage.items,
-    tasks_cursor: taskPage.next_cursor,
+    tasks: items,
+    tasks_cursor: next_cursor,
     approvals: toPage(found.approvals, firstApprovals.limit).items,
     budgets: found.budgets,
     team: found.team,

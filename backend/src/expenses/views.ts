@@ -2,7 +2,7 @@ import type { Expense, ExpenseQuery } from '@diwan/contract/expenses';
 import { eq, sql, type SQL } from 'drizzle-orm';
 import { all, columns, json, when } from '../core/database/json';
 import { onPage, type Listing, type Order } from '../core/database/paging';
-import { perRole } from '../core/database/per-role';
+import { perRole } from '../core/database/templates';
 import type { Viewer } from '../core/viewer';
 import { decisionAbilities, decisionFields, isPending } from '../decisions/views';
 import { attachmentsOf } from '../files/views';

@@ -1,7 +1,7 @@
 import type { MeetingItem } from '@diwan/contract/meeting-items';
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import { columns, json, one } from '../core/database/json';
-import { perRole } from '../core/database/per-role';
+import { perRole } from '../core/database/templates';
 import { decisionAbilities, decisionFields } from '../decisions/views';
 import { projectLabel } from '../projects/labels';
 import { optionalPerson, person } from '../users/views';

@@ -11,7 +11,7 @@ import {
 import { eq, sql } from 'drizzle-orm';
 import type { Context } from '../core/context';
 import { createOnce } from '../core/create-once';
-import { all, matches, when } from '../core/database/json';
+import { all, contains, when } from '../core/database/json';
 import { readPage, readRecord, type Order } from '../core/database/paging';
 import { invalidField, permit, stale } from '../core/refusal';
 import { announce } from '../core/signals';
@@ -24,7 +24,7 @@ export function listProjects({ db, viewer }: Context, query: ProjectQuery): Prom
   const where = all(
     projectVisible(viewer),
     when(query.status, (status) => eq(projects.status, status)),
-    when(query.q, (typed) => matches(projects.search, typed)),
+    when(query.q, (typed) => contains(projects.search, typed)),
   );
   const by = [...(query.status ? [] : [projects.status]), projects.created_at, projects.id];
   const order: Order = { by, descending: true };

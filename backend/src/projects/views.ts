@@ -1,7 +1,7 @@
 import type { Project } from '@diwan/contract/projects';
 import { eq, type SQL } from 'drizzle-orm';
 import { all, bool, columns, count, json } from '../core/database/json';
-import { perRole } from '../core/database/per-role';
+import { perRole } from '../core/database/templates';
 import { mayRecordExpenses } from '../expenses/policy';
 import { mayUploadFiles } from '../files/policy';
 import { mayOrganizeMeetings } from '../meetings/policy';
@@ -14,7 +14,7 @@ import { mayManageProjects, seesMoney } from './policy';
 import { asMoney, pendingSpend, remaining, spent } from './spending';
 import { projectMembers, projects } from './tables';
 
-export const projectView = perRole((viewer, today): SQL<Project> => {
+export const projectView = perRole((viewer, today: string): SQL<Project> => {
   const countTasks = (filter: SQL): SQL<number> =>
     count(tasks, all(eq(tasks.project_id, projects.id), visibleInOwnProject(viewer), filter));
 

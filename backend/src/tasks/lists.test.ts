@@ -12,10 +12,13 @@ async function projectWith(tasks) {
     const task = { title, project_id, assignee_ids: [manager.id], ...fields };
     ids[title] = (await manager.create('/tasks', task)).id;
   }
-  const titles = async (query, { as = manager, limit } = {}) =>
-    (await as.list(`/tasks?${new URLSearchParams({ project_id, ...query })}`, limit)).map(
-      ({ title }) => title,
-    );
+  async function titles(query, { as = manager, limit } = {}) {
+    const list = (filters) => as.list(`/tasks?${new URLSearchParams(filters)}`, limit);
+    const found = await list({ project_id, ...query });
+    // Without the project, other indexes answer.
+    expect((await list(query)).filter((task) => task.project_id === project_id)).toEqual(found);
+    return found.map(({ title }) => title);
+  }
   return { ids, titles };
 }
 
@@ -32,6 +35,7 @@ it('orders open tasks by due date, priority and age, and closed ones newest firs
   const urgency = ['high', 'older', 'newer', 'low', 'later', 'urgentUndated', 'undated'];
   for (const limit of [1, 3, 100]) {
     expect(await titles({ status: 'open' }, { limit })).toEqual(urgency);
+    expect(await titles({ status: 'open', mine: true }, { limit })).toEqual(urgency);
   }
 
   for (const title of ['high', 'undated', 'low']) {
@@ -39,6 +43,7 @@ it('orders open tasks by due date, priority and age, and closed ones newest firs
   }
   const closed = ['low', 'undated', 'high'];
   expect(await titles({ status: 'closed' }, { limit: 1 })).toEqual(closed);
+  expect(await titles({ status: 'closed', mine: true }, { limit: 1 })).toEqual(closed);
   expect(await titles({}, { limit: 2 })).toEqual([
     ...urgency.filter((title) => !closed.includes(title)),
     ...closed,
@@ -46,6 +51,9 @@ it('orders open tasks by due date, priority and age, and closed ones newest firs
 
   await agency.manager.act(`/tasks/${ids.high}/reopen`);
   expect((await titles({ status: 'open' }))[0]).toBe('high');
+
+  await agency.manager.patch(`/tasks/${ids.newer}`, { priority: 'high', version: 1 });
+  expect((await titles({ mine: true }, { limit: 1 }))[0]).toBe('newer');
 });
 
 it('combines the filters, for open and closed tasks alike', async () => {
@@ -63,6 +71,8 @@ it('combines the filters, for open and closed tasks alike', async () => {
     expect(await found({ undated: true })).toEqual(['undated']);
     expect(await found({ assignee_id: staff.id, due_from: '2030-03-02' })).toEqual(['second']);
     expect(await found({ mine: true })).toEqual(['first', 'third']);
+    expect(await found({ mine: true, assignee_id: staff.id })).toEqual(['first']);
+    expect(await found({ assignee_id: staff.id }, client)).toEqual(['second']);
     expect(await found({ mine: true, q: 'IR' }, staff)).toEqual(['first']);
     expect(await found({ mine: true }, client)).toEqual(['second']);
     for (const id of Object.values(ids)) await manager.act(`/tasks/${id}/close`);
@@ -84,6 +94,9 @@ it('finds any part of a title, however its Arabic is spelled', async () => {
     ['off', '50% OFF'],
     ['50%', '50% OFF'],
     ['_', '500 flyers_v2'],
+    ['V2', '500 flyers_v2'],
+    ['إع', 'مراجعة الإعلان'],
+    ['% o', '50% OFF'],
   ]) {
     expect(await titles({ q })).toEqual([title]);
   }

@@ -8,7 +8,7 @@ import { taskAssignees, tasks } from './tables';
 
 const createdBy = ({ id }: Subject): SQL => eq(tasks.created_by, id);
 
-const assignedTo = ({ id }: Subject): SQL =>
+export const assignedTo = ({ id }: Pick<Subject, 'id'>): SQL =>
   exists(taskAssignees, all(eq(taskAssignees.task_id, tasks.id), eq(taskAssignees.user_id, id)));
 
 /** Which tasks a person sees in a project that they see. */

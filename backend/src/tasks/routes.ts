@@ -1,14 +1,14 @@
 import { responseRoutes } from '@diwan/contract/responses';
 import { taskRoutes } from '@diwan/contract/tasks';
-import { readPage } from '../core/database/paging';
+import { readKeyed } from '../core/database/paging';
 import type { Feature } from '../core/http/api';
 import { createTask, readTask, setTaskStatus, updateTask } from './service';
 import { readThread, reply } from './thread';
-import { taskListing } from './views';
+import { taskPage } from './views';
 
 export const tasksFeature: Feature = ({ route }) => {
   route(taskRoutes.list, ({ db, viewer }, { query }) =>
-    readPage(db, taskListing(viewer, query), query),
+    readKeyed(db, taskPage(viewer, query), query),
   );
   route(taskRoutes.read, (context, { id }) => readTask(context, id));
   route(taskRoutes.create, (context, { body }) => createTask(context, body));

@@ -70,6 +70,7 @@ export const tasks = pgTable(
       table.search,
     ),
     index('tasks_by_text').using('gin', table.search.op('gin_trgm_ops')),
+    index('tasks_by_letters').using('gin', sql`letter_runs(${table.search})`),
     check('tasks_closed_with_time', sql`(status = 'closed') = (closed_at is not null)`),
     check('tasks_shared_in_project', sql`project_id is not null or not client_visible`),
   ],
@@ -82,13 +83,24 @@ export const taskAssignees = pgTable(
   {
     task_id: taskId().notNull(),
     user_id: userId().notNull(),
-    // Triggers copy these two from the task, so that a person's open tasks are one index range.
-    open: boolean().notNull().default(true),
-    due_date: date(),
+    // Triggers copy these from the task, so that a person's tasks are one index range, in order.
+    project_id: uuid(),
+    status: taskStatusType(),
+    sort_day: date(),
+    sort_rank: bigint({ mode: 'number' }),
+    created_at: instant(),
   },
   (table) => [
     primaryKey({ columns: [table.task_id, table.user_id] }),
-    index('task_assignees_by_user').on(table.user_id, table.open, table.due_date, table.task_id),
+    index('task_assignees_in_order').on(
+      table.user_id,
+      table.status,
+      table.sort_day,
+      table.sort_rank,
+      table.created_at,
+      table.task_id,
+      table.project_id,
+    ),
   ],
 );
 

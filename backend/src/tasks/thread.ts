@@ -4,10 +4,11 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import { recordVisible } from '../access/audience';
 import type { Context } from '../core/context';
 import { createOnce } from '../core/create-once';
-import { columns, json } from '../core/database/json';
-import { readPage, readRecord, type Order } from '../core/database/paging';
+import { all, columns, json, one } from '../core/database/json';
+import { keyedItems, readKeyed, readRecord, type Order } from '../core/database/paging';
+import { perRole } from '../core/database/templates';
 import { announce } from '../core/signals';
-import type { Viewer } from '../core/viewer';
+
 import { attach } from '../files/attachments';
 import { attachmentsOf } from '../files/views';
 import { alert } from '../notifications/alert';
@@ -16,7 +17,7 @@ import { person } from '../users/views';
 import { taskVisible } from './policy';
 import { taskAssignees, taskResponses as responses, tasks } from './tables';
 
-const responseView = (viewer: Viewer): SQL<TaskResponse> =>
+const responseView = perRole((viewer): SQL<TaskResponse> =>
   json({
     ...columns(responses, 'id', 'task_id', 'body', 'event', 'author_id', 'created_at'),
     kind: sql<
@@ -24,7 +25,8 @@ const responseView = (viewer: Viewer): SQL<TaskResponse> =>
     >`case when ${responses.event} is null then 'reply' else 'event' end`,
     author: person(viewer, responses.author_id),
     files: attachmentsOf('task_response', responses.id),
-  });
+  }),
+);
 
 function threadOwner(
   { db, viewer }: Context,
@@ -39,17 +41,18 @@ const followersOf = (taskId: string): SQL => sql`${users.id} = any(array(
   union select user_id from ${taskAssignees} where task_id = ${taskId}
   union select author_id from ${responses} where task_id = ${taskId} and event is null))`;
 
-export async function readThread(
-  context: Context,
-  taskId: string,
-  page: PageQuery,
-): Promise<Page<TaskResponse>> {
-  await threadOwner(context, taskId);
-  const select = responseView(context.viewer);
+const threadPage = perRole((viewer, { task_id, ...page }: PageQuery & { task_id: string }) => {
   const order: Order = { by: [responses.created_at, responses.id], descending: true };
-  const where = eq(responses.task_id, taskId);
-  return readPage(context.db, { select, from: responses, where, order }, page);
-}
+  const where = eq(responses.task_id, task_id);
+  const thread = keyedItems({ select: responseView(viewer), from: responses, where, order }, page);
+  return one(thread, tasks, all(eq(tasks.id, task_id), taskVisible(viewer)));
+});
+
+export const readThread = (
+  { db, viewer }: Context,
+  task_id: string,
+  page: PageQuery,
+): Promise<Page<TaskResponse>> => readKeyed(db, threadPage(viewer, { ...page, task_id }), page);
 
 export function reply(context: Context, taskId: string, input: NewReply): Promise<TaskResponse> {
   const { db, viewer } = context;

@@ -2,13 +2,12 @@ import type { PageQuery } from '@diwan/contract/paging';
 import type { Task, TaskFilters } from '@diwan/contract/tasks';
 import { eq, isNull, sql, type SQL } from 'drizzle-orm';
 import { all, bool, columns, count, json } from '../core/database/json';
-import { onPage, type Listing } from '../core/database/paging';
-import { perRole } from '../core/database/per-role';
-import type { Viewer } from '../core/viewer';
+import { keyedItems, onPage, type KeyedItems } from '../core/database/paging';
+import { perRole } from '../core/database/templates';
 import { projectLabel } from '../projects/labels';
 import { people } from '../users/views';
-import { taskFilter } from './filters';
-import { mayCloseTask, mayEditTask, waysToSeeTask } from './policy';
+import { taskFilter, taskSelection } from './filters';
+import { mayCloseTask, mayEditTask, taskVisible } from './policy';
 import { taskAssignees, taskResponses, tasks } from './tables';
 
 export const taskView = perRole((viewer): SQL<Task> =>
@@ -30,9 +29,13 @@ export const taskView = perRole((viewer): SQL<Task> =>
   }),
 );
 
-export function taskListing(viewer: Viewer, query: TaskFilters & PageQuery): Listing<Task> {
+export const taskPage = perRole((viewer, query: TaskFilters & PageQuery): SQL<KeyedItems<Task>> => {
   const urgency = [tasks.sort_day, tasks.sort_rank, tasks.created_at, tasks.id];
   const order = { by: query.status ? urgency : [tasks.status, ...urgency] };
-  const ways = waysToSeeTask(viewer).map((visible) => all(visible, taskFilter(viewer, query)));
-  return { select: taskView(viewer), from: tasks, where: onPage(tasks, ways, order, query), order };
-}
+  const { candidates, ways } = taskSelection(viewer, query);
+  // One project's tasks are in order already.
+  const where = query.project_id
+    ? all(taskVisible(viewer), taskFilter(viewer, query))
+    : onPage(tasks, ways, order, query, candidates);
+  return keyedItems({ select: taskView(viewer), from: tasks, where, order }, query);
+});

@@ -5,7 +5,7 @@ import { audienceOf } from '../access/audience';
 import { endSessionsOf } from '../account/sessions';
 import type { Context } from '../core/context';
 import { createOnce } from '../core/create-once';
-import { all, either, exists, matches, when } from '../core/database/json';
+import { all, contains, either, exists, when } from '../core/database/json';
 import { readPage, readRecord } from '../core/database/paging';
 import { invalidField, permit, Refusal } from '../core/refusal';
 import { announce } from '../core/signals';
@@ -38,7 +38,7 @@ export function listUsers({ db, viewer }: Context, query: UserQuery): Promise<Pa
   const where = all(
     userVisible(viewer),
     when(query.q, (typed) =>
-      either(matches(users.search, typed), detailed && matches(users.email, typed)),
+      either(contains(users.search, typed), detailed && contains(users.email, typed)),
     ),
     when(query.project_id, (id) => inProject(viewer, id)),
     when(detailed, () => byDetails(query)),

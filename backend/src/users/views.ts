@@ -19,8 +19,8 @@ export const userView = (viewer: Viewer): SQL<User> =>
 function mention(viewer: Viewer, details: Record<string, Column> = {}): SQL<Person> {
   const named = columns(users, 'id', 'name');
   if (!seesPersonDetails(viewer)) return json(named);
-  const deactivated = sql`nullif(not ${users.active}, false)`;
-  return sql`json_strip_nulls(${json({ ...named, ...details, deactivated })})`;
+  const known = { ...named, ...details };
+  return sql`case when ${users.active} then ${json(known)} else ${json({ ...known, deactivated: bool(true) })} end`;
 }
 
 export const optionalPerson = (viewer: Viewer, id: Column): SQL<Person | null> =>

@@ -74,11 +74,14 @@ export const among = (column: Column | SQL, ids: string[]): SQL<boolean> =>
 export const contains = (searchKey: Column, words: string): SQL<boolean> =>
   sql`strpos(${searchKey}, (select search_key(${words}))) > 0`;
 
-/** The same through a trigram index, which helps only with three letters in a row. */
+/** The same through an index: of trigrams given three letters in a row, and else of shorter runs. */
 export const matches = (searchKey: Column, words: string): SQL<boolean> =>
   /[\p{L}\p{N}]{3}/u.test(words)
     ? sql`${searchKey} like search_pattern(${words})`
-    : contains(searchKey, words);
+    : all(
+        contains(searchKey, words),
+        sql`letter_runs(${searchKey}) @> array_remove(array[left(search_key(${words}), 2)], '')`,
+      );
 
 export const exists = (from: Source, where: SQL): SQL<boolean> =>
   sql`exists (select from ${from} where ${where})`;

@@ -20,7 +20,7 @@ export interface Listing<Item> {
 }
 
 /** Items with their sort keys, and one more than was asked for if the list goes on. */
-type KeyedItems<Item> = [Item, unknown[]][];
+export type KeyedItems<Item> = [Item, unknown[]][];
 
 const brokenCursor = (): Refusal =>
   invalidField('cursor', {
@@ -52,16 +52,18 @@ export function keyset(order: Order, { cursor, limit }: PageQuery): { after?: SQ
 /**
  * A condition for rows that may be on the page. Each of the `ways` picks its first ids by itself,
  * which an index alone can answer; an OR of them would read every row that any of them admits.
+ * The `candidates` stand in for the table under its own name.
  */
 export function onPage(
   table: Table & { id: Column },
   ways: SQL[],
   order: Order,
   page: PageQuery,
+  candidates: Source = table,
 ): SQL {
   const { after, tail } = keyset(order, page);
   const heads = ways.map(
-    (way) => sql`(select ${table.id} from ${table} where ${all(way, after)} ${tail})`,
+    (way) => sql`(select ${table.id} from ${candidates} where ${all(way, after)} ${tail})`,
   );
   return sql`${table.id} = any(array(${sql.join(heads, sql` union all `)}))`;
 }
@@ -87,17 +89,24 @@ export function toPage<Item>(keyed: KeyedItems<Item>, limit: number): Page<Item>
   };
 }
 
-export async function readPage<Item>(
+/** Reads what `keyedItems` built. It is null where the list belongs to a hidden record. */
+export async function readKeyed<Item>(
+  db: Database,
+  keyed: SQL<KeyedItems<Item> | null>,
+  page: PageQuery,
+): Promise<Page<Item>> {
+  const found = await db.read(keyed).catch((error: unknown) => {
+    throw page.cursor && isUnreadableValue(error) ? brokenCursor() : error;
+  });
+  if (found === null) throw notFound();
+  return toPage(found, page.limit);
+}
+
+export const readPage = <Item>(
   db: Database,
   listing: Listing<Item>,
   page: PageQuery,
-): Promise<Page<Item>> {
-  try {
-    return toPage(await db.read(keyedItems(listing, page)), page.limit);
-  } catch (error) {
-    throw page.cursor && isUnreadableValue(error) ? brokenCursor() : error;
-  }
-}
+): Promise<Page<Item>> => readKeyed(db, keyedItems(listing, page), page);
 
 /** Loads a record through its visibility rule, so that a hidden one is simply not found. */
 export async function readRecord<Item>(

@@ -1,12 +1,13 @@
 import { limits } from '@diwan/contract/limits';
 import compress from '@fastify/compress';
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
+
 import rateLimit from '@fastify/rate-limit';
 import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import type * as z from 'zod';
 import { notFound } from '../refusal';
 import type { Settings } from '../settings';
@@ -55,7 +56,11 @@ export async function createApp(
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
 
-  await app.register(helmet, securityHeaders(settings));
+  // Fastify's plugin for it would read the options anew for every request.
+  const setHeaders = helmet(securityHeaders(settings));
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   // Any origin may call: the token is a header that a foreign page cannot obtain.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH'], maxAge: 7200 });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

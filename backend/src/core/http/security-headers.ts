@@ -1,9 +1,9 @@
-import type { FastifyHelmetOptions } from '@fastify/helmet';
+import type { HelmetOptions } from 'helmet';
 import type { Settings } from '../settings';
 
 const self = "'self'";
 
-export function securityHeaders({ publicUrl }: Settings): FastifyHelmetOptions {
+export function securityHeaders({ publicUrl }: Settings): HelmetOptions {
   const overTls = publicUrl.startsWith('https:');
   return {
     contentSecurityPolicy: {
