@@ -26,6 +26,9 @@ export interface Driver extends Connection {
   close(): Promise<void>;
 }
 
+/** Marks a statement whose best plan depends on its values, as a search's does on how rare the word is. */
+export const PLAN_EACH_TIME = '/* plan each time */';
+
 /** Carries each statement's text to whoever counts or profiles them. */
 export const statements = channel('diwan:sql');
 

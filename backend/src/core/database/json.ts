@@ -1,4 +1,5 @@
 import { Column, is, sql, type GetColumnData, type SQL, type Table } from 'drizzle-orm';
+import { PLAN_EACH_TIME } from './driver';
 
 // Reads are built as JSON inside the database: one statement returns a record with all that it
 // names, in the API's own formats, and the same expression nests inside a larger answer.
@@ -75,13 +76,13 @@ export const contains = (searchKey: Column, words: string): SQL<boolean> =>
   sql`strpos(${searchKey}, (select search_key(${words}))) > 0`;
 
 /** The same through an index: of trigrams given three letters in a row, and else of shorter runs. */
-export const matches = (searchKey: Column, words: string): SQL<boolean> =>
-  /[\p{L}\p{N}]{3}/u.test(words)
+export function matches(searchKey: Column, words: string): SQL<boolean> {
+  const start = sql`array_remove(array[left(search_key(${words}), 2)], '')`;
+  const found = /[\p{L}\p{N}]{3}/u.test(words)
     ? sql`${searchKey} like search_pattern(${words})`
-    : all(
-        contains(searchKey, words),
-        sql`letter_runs(${searchKey}) @> array_remove(array[left(search_key(${words}), 2)], '')`,
-      );
+    : all(contains(searchKey, words), sql`letter_runs(${searchKey}) @> ${start}`);
+  return sql`${sql.raw(PLAN_EACH_TIME)} ${found}`;
+}
 
 export const exists = (from: Source, where: SQL): SQL<boolean> =>
   sql`exists (select from ${from} where ${where})`;

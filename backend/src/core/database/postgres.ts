@@ -4,13 +4,22 @@ import { drizzle } from 'drizzle-orm/node-postgres';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import pg from 'pg';
 import type { Logger } from 'pino';
-import { statementLogger, type Connection, type Driver, type Listener, type Row } from './driver';
+import {
+  PLAN_EACH_TIME,
+  statementLogger,
+  type Connection,
+  type Driver,
+  type Listener,
+  type Row,
+} from './driver';
 
 const connectionOver = (client: pg.Pool | pg.PoolClient): Connection => ({
   orm: drizzle({ client, logger: statementLogger }),
   // A named statement is planned once for each connection.
-  query: async (text, values) =>
-    (await client.query<Row>({ name: hash('sha1', text), text, values })).rows,
+  async query(text, values) {
+    const name = text.includes(PLAN_EACH_TIME) ? undefined : hash('sha1', text);
+    return (await client.query<Row>({ name, text, values })).rows;
+  },
   script: async (text) => [await client.query<Row>(text)].flat().flatMap(({ rows }) => rows),
 });
 
