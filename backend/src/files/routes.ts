@@ -3,7 +3,7 @@ import multipart from '@fastify/multipart';
 import type { Feature } from '../core/http/api';
 import { FileStorage } from '../gateways/storage';
 import { listFiles, readFile, sendFile } from './reading';
-import { sweep, sweepJob } from './sweep';
+import { removeIfUnused, sweep, sweepJob, unusedFolderJob } from './sweep';
 import { upload } from './upload';
 
 export const filesFeature: Feature = async ({ app, route, services }) => {
@@ -22,4 +22,5 @@ export const filesFeature: Feature = async ({ app, route, services }) => {
   }
 
   services.jobs.work(sweepJob, () => sweep(services, storage));
+  services.jobs.work(unusedFolderJob, ({ key }) => removeIfUnused(services, storage, key));
 };

@@ -28,6 +28,11 @@ async function expectNoStrays() {
   expect(disk).toEqual(rows);
 }
 
+async function expectNoStraysAfterADay() {
+  await agency.sql("update pgboss.job set start_after = now() where name = 'unused-folder'");
+  await vi.waitFor(expectNoStrays, 30_000);
+}
+
 /** A stored ZIP entry's local header, which is all that tells a type. */
 function zipEntry(name, content) {
   const header = Buffer.alloc(30);
@@ -160,7 +165,15 @@ test('a repeated id gives the first file, and nobody else can take it', async ()
   expect(second).toMatchObject({ status: 201, body: first.body });
   expect((await upload(agency.manager, { id, owner_type: 'none' })).status).toBe(422);
   expect(await agency.staff.read(`/files/${id}/content`)).toEqual(samplePng);
-  await expectNoStrays();
+  await expectNoStraysAfterADay();
+});
+
+test('a file that was stored but never got its row is removed a day later', async () => {
+  await agency.sql("alter table files add constraint breaks check (name <> 'doomed.png')");
+  expect((await library({ name: 'doomed.png' })).status).toBe(500);
+  const { disk, rows } = await holdings();
+  expect(disk).toHaveLength(rows.length + 1);
+  await expectNoStraysAfterADay();
 });
 
 test('storage that refuses a write gives a clear error and no record', async () => {
@@ -213,5 +226,5 @@ test('the sweep takes only old unclaimed attachments and old strays', async () =
   );
   expect((await manager.get(`/files/${old}`)).status).toBe(404);
   for (const id of kept) expect(await manager.read(`/files/${id}/content`)).toEqual(samplePng);
-  await expectNoStrays();
+  await vi.waitFor(expectNoStrays, 30_000);
 });

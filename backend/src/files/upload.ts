@@ -1,11 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import type { StoredFile } from '@diwan/contract/files';
+import dayjs from 'dayjs';
 import { eq } from 'drizzle-orm';
 import type { FastifyRequest } from 'fastify';
 import type { Context } from '../core/context';
 import { createOnce } from '../core/create-once';
-import { all, exists, one } from '../core/database/json';
-import { Refusal } from '../core/refusal';
+import { one } from '../core/database/json';
 import { announce } from '../core/signals';
 import type { FileStorage } from '../gateways/storage';
 import { taskResponses } from '../tasks/tables';
@@ -14,6 +13,7 @@ import { receiveUpload } from './multipart';
 import { drawPictures } from './pictures';
 import { placementOf, requireRoom, type Placement } from './placement';
 import { readFile } from './reading';
+import { unusedFolderJob } from './sweep';
 import { files } from './tables';
 
 /** Checks a staged file, draws its pictures and keeps it. Answers those columns of its row. */
@@ -46,24 +46,20 @@ export function upload(
   storage: FileStorage,
   request: FastifyRequest,
 ): Promise<StoredFile> {
-  const { db, viewer } = context;
+  const { db, jobs, viewer } = context;
   return storage.staging(async (key) => {
     const sent = await receiveUpload(request, (bytes) => storage.stage(key, 'content', bytes));
     const { name, size: size_bytes } = sent;
     await placementOf(context, sent);
+    // A repeat, a late refusal or a crash leaves the folder without a row.
+    await jobs.add(unusedFolderJob, { key }, dayjs().add(1, 'day').toDate());
     const stored = await shelve(storage, key, name);
-    const id = sent.id ?? randomUUID();
 
-    async function removeUnrecorded(): Promise<void> {
-      const recorded = exists(files, all(eq(files.id, id), eq(files.storage_key, key)));
-      if (!(await db.read(recorded))) await storage.remove(key);
-    }
-
-    const file = await createOnce(context, {
-      id,
+    return createOnce(context, {
+      id: sent.id,
       table: files,
       creator: files.uploaded_by,
-      async write() {
+      async write(id) {
         const placement = await placementOf(context, sent);
         await requireRoom(context, placement);
         await db.orm
@@ -71,14 +67,7 @@ export function upload(
           .values({ ...placement, ...stored, id, name, size_bytes, uploaded_by: viewer.id });
         await announceUpload(context, id, placement);
       },
-      read: () => readFile(context, id),
-    }).catch(async (error: unknown) => {
-      // After any other failure the row may have been committed all the same.
-      if (error instanceof Refusal) await removeUnrecorded();
-      throw error;
+      read: (id) => readFile(context, id),
     });
-    // A repeat is answered with the first try's row.
-    if (sent.id) await removeUnrecorded();
-    return file;
   });
 }
