@@ -35,6 +35,9 @@ const organizerOnStaff = exists(
 export const mayFinalize = (subject: Subject): SQL<boolean> =>
   either(organizes(subject), all(isManager(subject), not(organizerOnStaff)));
 
+/** Every try to mail this participant has failed, so the minutes may be sent again. */
+export const mailFailed = sql<boolean>`${meetingParticipants.delivery} = 'failed'`;
+
 export const mayAddItem = (subject: Subject): SQL<boolean> => takesPart(subject, meetings.id);
 
 /** Whether the current row of `users` takes part in a meeting. */

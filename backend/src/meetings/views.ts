@@ -4,6 +4,7 @@ import {
   all,
   columns,
   count,
+  either,
   exists,
   json,
   many,
@@ -21,12 +22,13 @@ import { seesPersonDetails } from '../users/policy';
 import { users } from '../users/tables';
 import { people, person } from '../users/views';
 import { itemView } from './item-views';
-import { mayAddItem, mayEditMeeting, mayFinalize, meetingVisible } from './policy';
+import { mailFailed, mayAddItem, mayEditMeeting, mayFinalize, meetingVisible } from './policy';
 import { meetingItems, meetingParticipants as seats, meetings } from './tables';
 
 const itsItems = eq(meetingItems.meeting_id, meetings.id);
 const itsSeats = eq(seats.meeting_id, meetings.id);
 const draft = sql<boolean>`${meetings.status} = 'draft'`;
+const toBeSent = either(draft, exists(seats, all(itsSeats, mailFailed)));
 const pendingItems = all(itsItems, isPending(meetingItems));
 const byAddress = sql`order by ${seats.email}`;
 
@@ -44,8 +46,8 @@ const summaryFields = (viewer: Viewer): Fields<MeetingSummary> => ({
   can: json({
     edit: all(draft, mayEditMeeting(viewer)),
     add_item: all(draft, mayAddItem(viewer)),
-    finalize: all(draft, mayFinalize(viewer), not(exists(meetingItems, pendingItems))),
-    finalize_when_decided: all(draft, mayFinalize(viewer)),
+    finalize: all(toBeSent, mayFinalize(viewer), not(exists(meetingItems, pendingItems))),
+    finalize_when_decided: all(toBeSent, mayFinalize(viewer)),
   }),
 });
 

@@ -15,17 +15,20 @@ interface Sending {
   obstacle?: string;
 }
 
-export function useSending({ id, items, can }: Meeting): Sending {
+export function useSending({ id, status, items, can }: Meeting): Sending {
   const finalize = useFinalize();
   // Counted here because a decision shows in the items before the server answers.
-  const count = items.filter(({ status }) => status === 'pending').length;
+  const count = items.filter((item) => item.status === 'pending').length;
 
   async function confirmAndSend(): Promise<void> {
-    const agreed = await ask({
-      title: t('meetings.finalizeTitle'),
-      message: t('meetings.finalizeMessage'),
-      confirmLabel: t('meetings.send'),
-    });
+    // Sending again reaches only those who missed it, and locks nothing more.
+    const agreed =
+      status === 'sent' ||
+      (await ask({
+        title: t('meetings.finalizeTitle'),
+        message: t('meetings.finalizeMessage'),
+        confirmLabel: t('meetings.send'),
+      }));
     if (agreed) finalize.mutate(id, { onSuccess: () => toast(t('meetings.onTheirWay')) });
   }
 

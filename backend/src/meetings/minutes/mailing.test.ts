@@ -109,15 +109,31 @@ it('drops waiting mail when a reset returns the meeting to draft, and sends the 
   expect((await pdfPages(smtp.minutes()[0].attachments[0].content))[0]).toContain('Rejected');
 });
 
-it('stops promising the minutes once the retries have run out', async () => {
-  const meeting = await organize(agency.manager);
-  await agency.manager.act(`/meetings/${meeting.id}/finalize`);
-  await someoneWaitsForRetry();
+it('stops once the retries have run out, and then sends again to those who missed it', async () => {
+  const { manager, staff } = agency;
+  await smtp.start();
+  smtp.refusals.set(staff.email, [451, '4.3.0 Try later']);
+  const meeting = await organize(manager, [staff]);
+  const finalize = () => manager.act(`/meetings/${meeting.id}/finalize`);
+  expect((await finalize()).can.finalize).toBe(false);
   await eventually(async () => {
     await agency.sql(
       `update pgboss.job set retry_count = retry_limit - 1, start_after = now() where name = 'minutes' and state = 'retry'`,
     );
     expect(await unsentOf(meeting)).toMatchObject([{ delivery: 'failed' }]);
+  });
+  const failed = await manager.read(`/meetings/${meeting.id}`);
+  expect(failed.can.finalize).toBe(true);
+
+  smtp.refusals.clear();
+  await Promise.all([finalize(), finalize()]);
+  await queueIsEmpty();
+  expect(recipients()).toEqual([manager.email, staff.email]);
+  expect(await alertsOf(staff, meeting)).toEqual(['minutes']);
+  expect(await manager.read(`/meetings/${meeting.id}`)).toMatchObject({
+    sent_at: failed.sent_at,
+    unsent: [],
+    can: { finalize: false },
   });
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import type { Meeting } from '@diwan/contract/meetings';
-import { eq } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Context } from '../../core/context';
 import { now } from '../../core/database/columns';
 import { all, exists } from '../../core/database/json';
@@ -9,7 +9,7 @@ import { announce } from '../../core/signals';
 import { isPending } from '../../decisions/views';
 import { alert } from '../../notifications/alert';
 import { claimMeeting } from '../lock';
-import { mayFinalize, participantOf } from '../policy';
+import { mailFailed, mayFinalize, participantOf } from '../policy';
 import { readMeeting } from '../service';
 import { meetingItems, meetingParticipants as seats, meetings } from '../tables';
 import { minutesJob } from './mailing';
@@ -23,17 +23,17 @@ async function requireDecided({ db }: Context, id: string): Promise<void> {
   });
 }
 
-async function queueMail({ db, jobs, locale }: Context, id: string): Promise<void> {
+async function queueMail({ db, jobs, locale }: Context, id: string, only?: SQL): Promise<void> {
   const mailing_id = randomUUID();
   const recipients = await db.orm
     .update(seats)
     .set({ mailing_id, delivery: 'waiting' })
-    .where(eq(seats.meeting_id, id))
+    .where(all(eq(seats.meeting_id, id), only))
     .returning({ seat_id: seats.id });
   for (const { seat_id } of recipients) await jobs.add(minutesJob, { seat_id, mailing_id, locale });
 }
 
-/** Finalizing a sent meeting changes nothing, so a double tap sends nothing twice. */
+/** A sent meeting goes again only to those whose mail failed, so nobody gets it twice. */
 export function finalize(context: Context, id: string): Promise<Meeting> {
   const { db, viewer } = context;
   return db.transaction(async () => {
@@ -53,8 +53,8 @@ export function finalize(context: Context, id: string): Promise<Meeting> {
         { ...context, viewer: { name: viewer.name } },
         { type: 'minutes', record_id: id, subject: title, to: participantOf(id) },
       );
-      announce(context, 'meeting', id);
-    }
+    } else await queueMail(context, id, mailFailed);
+    announce(context, 'meeting', id);
     return readMeeting(context, id);
   });
 }
