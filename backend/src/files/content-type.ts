@@ -15,8 +15,12 @@ const openXml = 'application/vnd.openxmlformats-officedocument';
 /** Older Office files, and newer ones with a password, share one container; only the name tells them apart. */
 const officeContainers: Partial<Record<string, string>> = {
   '.doc': 'application/msword',
+  '.dot': 'application/msword',
   '.xls': 'application/vnd.ms-excel',
+  '.xlt': 'application/vnd.ms-excel',
   '.ppt': 'application/vnd.ms-powerpoint',
+  '.pps': 'application/vnd.ms-powerpoint',
+  '.pot': 'application/vnd.ms-powerpoint',
   '.docx': `${openXml}.wordprocessingml.document`,
   '.xlsx': `${openXml}.spreadsheetml.sheet`,
   '.pptx': `${openXml}.presentationml.presentation`,
@@ -31,8 +35,8 @@ export async function allowedType(path: string, name: string): Promise<string> {
   throw new Refusal(
     'file_type',
     {
-      en: 'This type of file is not allowed. Use an image (not SVG), a PDF, an Office document or a ZIP.',
-      ar: 'نوع الملف غير مسموح به. استخدم صورة (عدا SVG) أو ملف PDF أو مستند Office أو ملف ZIP.',
+      en: 'This type of file is not allowed, judged by its content. Use an image (not SVG), a PDF, an Office document or a ZIP.',
+      ar: 'نوع الملف، بحسب محتواه، غير مسموح به. استخدم صورة (عدا SVG) أو ملف PDF أو مستند Office أو ملف ZIP.',
     },
     'file',
   );

@@ -80,6 +80,7 @@ test.each([
   ['notes.txt', samplePng, 'image/png'],
   ['brief.docx', docx, wordType],
   ['BUDGET.XLS', oldOffice, 'application/vnd.ms-excel'],
+  ['show.pps', oldOffice, 'application/vnd.ms-powerpoint'],
   ['kit.zip', zipEntry('logo.svg', '<svg/>'), 'application/zip'],
 ])('%s takes its type from its content', async (name, bytes, mime) => {
   expect((await library({ name, bytes })).body.mime).toBe(mime);
