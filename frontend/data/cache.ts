@@ -15,7 +15,7 @@ import { watchForeground } from '@/device/foreground';
 import { localData } from '@/device/local-data';
 import { isSignedIn, personalKey } from '@/stores/session';
 import { toast } from '@/stores/toasts';
-import { failedWith } from './http';
+import { failedWith } from './call-error';
 
 declare module '@tanstack/react-query' {
   interface Register {

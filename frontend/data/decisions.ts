@@ -3,10 +3,12 @@ import { statusAfter, type Verdict } from '@diwan/contract/decisions';
 import { expenseRoutes } from '@diwan/contract/expenses';
 import { itemRoutes } from '@diwan/contract/meeting-items';
 import type { Person } from '@diwan/contract/mentions';
+import type { QueryClient } from '@tanstack/react-query';
 import { showDecision } from './decision-cache';
 import { loadExpense } from './expenses';
-import { call, failedWith } from './http';
-import { useWrite, type Writer } from './writes';
+import { failedWith } from './call-error';
+import { call } from './http';
+import { startWrite } from './writes';
 
 export interface Ruling {
   /** As it is on screen, with its version. */
@@ -71,15 +73,21 @@ function expected({ record, verdict, reason = null }: Ruling, { id, name }: Pers
 }
 
 /** Approves, rejects or resets, at once in the dashboard, the inbox, lists and details. */
-export const useDecide = ({ id, kind }: Approval, decider: Person): Writer<Ruling, Outcome> =>
-  useWrite({
-    kind: kind === 'expense' ? 'expense' : 'meeting',
-    queue: id,
-    send,
-    instant: {
-      topics: ['dashboard', 'approval', kind === 'expense' ? 'expense' : 'meeting'],
-      apply: (client, ruling) =>
-        showDecision(client, expected(ruling, decider), ruling.verdict === 'reset' ? 1 : -1),
+export function decide(client: QueryClient, ruling: Ruling, decider: Person): Promise<Outcome> {
+  const kind = ruling.record.kind === 'expense' ? 'expense' : 'meeting';
+  const waiting = ruling.verdict === 'reset' ? 1 : -1;
+  return startWrite(
+    client,
+    {
+      kind,
+      queue: ruling.record.id,
+      send,
+      instant: {
+        topics: ['dashboard', 'approval', kind],
+        apply: () => showDecision(client, expected(ruling, decider), waiting),
+      },
+      keep: (_client, { record }) => showDecision(client, record),
     },
-    keep: (client, { record }) => showDecision(client, record),
-  });
+    ruling,
+  );
+}

@@ -1,24 +1,11 @@
-import { errorBody, type ErrorCode } from '@diwan/contract/errors';
+import { errorBody } from '@diwan/contract/errors';
 import type { AnswerOf, CallOf, Route } from '@diwan/contract/route';
 import { create, isAxiosError, isCancel, type AxiosError, type AxiosRequestConfig } from 'axios';
 import { serverUrl } from '@/device/server-address';
 import { currentLocale, t } from '@/locales';
 import { isOnline, setOnline } from '@/stores/connection';
 import { currentSession, dropSession } from '@/stores/session';
-
-/** A failed call, with a message that is ready to show. */
-export class CallError extends Error {
-  constructor(
-    readonly code: ErrorCode | 'offline' | 'timeout',
-    message: string,
-    readonly fields: Record<string, string> = {},
-  ) {
-    super(message);
-  }
-}
-
-export const failedWith = (error: unknown, ...codes: CallError['code'][]): boolean =>
-  error instanceof CallError && codes.includes(error.code);
+import { CallError } from './call-error';
 
 export function requireOnline(): void {
   if (!isOnline()) throw new CallError('offline', t('common.offlineBlocked'));

@@ -10,8 +10,9 @@ import {
 import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { Loadable, PagedList } from '@/components/kit/loadable';
+import { afterPaint } from '@/device/paint';
 import type { Topic } from './changes';
-import { failedWith } from './http';
+import { failedWith } from './call-error';
 
 /** Its first part says which changes make the answer stale. */
 export type Key = readonly [Topic, ...unknown[]];
@@ -31,6 +32,9 @@ type ReadOptions<Data> = Pick<
   'enabled' | 'meta' | 'placeholderData'
 >;
 
+/** The first screen is drawn from the cache before the HTTP client and the schemas even load. */
+const firstScreenDrawn = new Promise(afterPaint);
+
 // A screen that is out of sight stops listening, and catches up when it is shown again.
 
 export function useRead<Data>(
@@ -43,7 +47,7 @@ export function useRead<Data>(
     ...options,
     queryKey,
     subscribed,
-    queryFn: ({ signal }) => load(signal),
+    queryFn: ({ signal }) => firstScreenDrawn.then(() => load(signal)),
   });
   return loadable(query, query.data);
 }
@@ -57,7 +61,7 @@ export function usePages<Item>(
     queryKey,
     enabled,
     subscribed: useIsFocused(),
-    queryFn: ({ pageParam, signal }) => load(pageParam, signal),
+    queryFn: ({ pageParam, signal }) => firstScreenDrawn.then(() => load(pageParam, signal)),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor ?? undefined,
     // Earlier results stay while the next letter's are on their way.

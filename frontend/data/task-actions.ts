@@ -1,7 +1,8 @@
 import { taskRoutes, type Task, type TaskStatus } from '@diwan/contract/tasks';
+import type { QueryClient } from '@tanstack/react-query';
 import { call } from './http';
 import { showTaskChange, type TaskChange } from './task-changes';
-import { useWrite, type Writer } from './writes';
+import { startWrite } from './writes';
 
 export const withStatus = (task: Task, status: TaskStatus): Task => ({
   ...task,
@@ -24,10 +25,16 @@ function send({ before, after }: TaskChange): Promise<Task> {
 }
 
 /** Closes, reopens or reschedules a task, and shows that everywhere before the server answers. */
-export const useChangeTask = (): Writer<TaskChange, Task> =>
-  useWrite({
-    kind: 'task',
-    queue: 'task-actions',
-    send,
-    instant: { topics: ['task', 'dashboard'], apply: showTaskChange },
-  });
+export function changeTask(client: QueryClient, change: TaskChange): void {
+  // The write itself says why it failed.
+  startWrite(
+    client,
+    {
+      kind: 'task',
+      queue: 'task-actions',
+      send,
+      instant: { topics: ['task', 'dashboard'], apply: showTaskChange },
+    },
+    change,
+  ).catch(() => undefined);
+}

@@ -5,7 +5,8 @@ import { serverUrl } from '@/device/server-address';
 import type { ServerAddress } from '@/device/server-image';
 import { watchForStall } from '@/device/stall-watch';
 import { currentLocale, t } from '@/locales';
-import { authorization, CallError, http } from './http';
+import { CallError } from './call-error';
+import { authorization, http } from './http';
 
 // Once the last byte has left, the network drains and the server draws a thumbnail.
 const FINISHING_MS = 60_000;

@@ -8,7 +8,7 @@ import { currentLocale, t } from '@/locales';
 import { isOnline, useConnection } from '@/stores/connection';
 import { allUploads, changeUpload, setUploads, type Upload } from '@/stores/uploads';
 import { noteChange } from './changes';
-import { CallError, failedWith } from './http';
+import { CallError, failedWith } from './call-error';
 import { sendFile } from './transfers';
 
 // More would starve the app's other calls of connections.

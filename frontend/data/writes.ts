@@ -2,6 +2,7 @@ import type { RecordKind } from '@diwan/contract/records';
 import {
   useMutation,
   useQueryClient,
+  type MutationOptions,
   type QueryClient,
   type UseMutationResult,
 } from '@tanstack/react-query';
@@ -50,17 +51,12 @@ function showAtOnce(client: QueryClient, topics: Topic[], apply: () => void): ()
 }
 
 /** Every write goes through here: blocked offline, and followed by a reload of what it touched. */
-export function useWrite<Input, Result>({
-  kind,
-  send,
-  instant,
-  keep,
-  quiet,
-  queue,
-}: Write<Input, Result>): Writer<Input, Result> {
-  const client = useQueryClient();
-  return useMutation({
-    mutationFn: (input: Input) => send(input),
+function asMutation<Input, Result>(
+  client: QueryClient,
+  { kind, send, instant, keep, quiet, queue }: Write<Input, Result>,
+): MutationOptions<Result, Error, Input, (() => void) | undefined> {
+  return {
+    mutationFn: (input) => send(input),
     meta: { quiet },
     scope: queue ? { id: queue } : undefined,
     onMutate(input) {
@@ -70,5 +66,16 @@ export function useWrite<Input, Result>({
     onSuccess: (result, input) => keep?.(client, result, input),
     onError: (_error, _input, takeBack) => takeBack?.(),
     onSettled: () => noteChange(client, kind, true),
-  });
+  };
 }
+
+export const useWrite = <Input, Result>(write: Write<Input, Result>): Writer<Input, Result> =>
+  useMutation(asMutation(useQueryClient(), write));
+
+/** For a write whose progress no one shows, so that following it draws nothing. */
+export const startWrite = <Input, Result>(
+  client: QueryClient,
+  write: Write<Input, Result>,
+  input: Input,
+): Promise<Result> =>
+  client.getMutationCache().build(client, asMutation(client, write)).execute(input);

@@ -1,6 +1,6 @@
 import { useRef } from 'react';
 import type { FieldValues } from 'react-hook-form';
-import { CallError } from '@/data/http';
+import { CallError } from '@/data/call-error';
 import { newId } from '@/device/ids';
 import { t } from '@/locales';
 import { changedFields, isEmpty } from './changed-fields';

@@ -9,7 +9,7 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import type * as z from 'zod';
-import { CallError } from '@/data/http';
+import { CallError } from '@/data/call-error';
 import { currentLocale } from '@/locales';
 
 export interface Submission<Values extends FieldValues, Valid> {

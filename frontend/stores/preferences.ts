@@ -19,7 +19,7 @@ interface Preferences extends Look {
 const KEY = 'diwan.preferences';
 
 export const usePreferences = create<Preferences>(() => ({
-  locale: getLocales()[0].languageCode === 'ar' ? 'ar' : 'en',
+  locale: 'en',
   theme: 'system',
   chosen: {},
 }));
@@ -34,7 +34,12 @@ async function apply(changes: Partial<Preferences>): Promise<void> {
 }
 
 export async function restorePreferences(): Promise<void> {
-  await apply(JSON.parse((await AsyncStorage.getItem(KEY)) ?? '{}') as Partial<Preferences>);
+  const stored = await AsyncStorage.getItem(KEY);
+  await apply(
+    stored
+      ? (JSON.parse(stored) as Preferences)
+      : { locale: getLocales()[0].languageCode === 'ar' ? 'ar' : 'en' },
+  );
 }
 
 export const chooseLook = (look: Partial<Look>): Promise<void> =>

@@ -1,5 +1,6 @@
 import Toast from 'react-native-toast-message';
 import { create } from 'zustand';
+import { afterPaint } from '@/device/paint';
 
 export interface ToastAction {
   label: string;
@@ -30,7 +31,8 @@ function show(message: string, action?: ToastAction): void {
 /** Answers something that the person has just done. */
 export function toast(message: string, action?: ToastAction): void {
   answering = action !== undefined;
-  show(message, action);
+  // What was done shows first.
+  afterPaint(() => show(message, action));
 }
 
 /** Tells of something that happened elsewhere. It waits for an Undo, and never takes its place. */

@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { Portal } from 'react-native-paper';
 import { QuestionDialog } from '@/components/kit/Dialog';
+import { Later } from '@/components/kit/Later';
 import { Prompt } from '@/components/kit/Prompt';
 import { Guarded } from '@/components/shell/Guarded';
 import { usePush } from '@/hooks/alerts/usePush';
@@ -20,9 +21,13 @@ export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactElement {
   return <Prompt icon={TriangleAlert} message={t('common.crashed')} action={action} />;
 }
 
-function Workspace({ token, user }: Session): ReactElement {
+function Connections({ token, user }: Session): null {
   useWorkspace(token);
   usePush(user.id);
+  return null;
+}
+
+function Workspace({ token, user }: Session): ReactElement {
   return (
     <AccountContext value={user}>
       <Portal.Host>
@@ -32,6 +37,9 @@ function Workspace({ token, user }: Session): ReactElement {
         />
         <QuestionDialog />
       </Portal.Host>
+      <Later>
+        <Connections token={token} user={user} />
+      </Later>
     </AccountContext>
   );
 }

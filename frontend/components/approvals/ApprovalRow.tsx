@@ -10,6 +10,7 @@ import { IconButton } from '@/components/kit/Button';
 import { Icon } from '@/components/kit/Icon';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
+import { useLeaving } from '@/components/kit/useLeaving';
 import { useRoom } from '@/components/kit/useRoom';
 import { useDecision } from '@/hooks/approvals/useDecision';
 import { useRivalDecision } from '@/hooks/approvals/useRivalDecision';
@@ -64,6 +65,7 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowPr
   const [sheet, setSheet] = useState<'details' | 'reject'>();
   const { approve } = useDecision(approval);
   useRivalDecision(approval);
+  const [leaving, leave] = useLeaving();
   const { narrow } = useRoom();
   const what = titleOf(approval);
   const close = (): void => setSheet(undefined);
@@ -74,6 +76,7 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowPr
         icon={narrow ? undefined : icons[approval.kind]}
         title={what}
         note={dotted(firstName(approval.creator.name), approval.project?.name)}
+        leaving={leaving}
         onPress={() => setSheet('details')}
         after={
           <DecisionButtonRow>
@@ -87,7 +90,8 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowPr
               kind="filled"
               icon={Check}
               label={t('approvals.approveWhat', { what })}
-              onPress={approve}
+              // Without Undo, a question comes first.
+              onPress={approval.can.undo ? () => leave(approve) : approve}
             />
           </DecisionButtonRow>
         }

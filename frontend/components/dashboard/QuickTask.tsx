@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { AddButton } from '@/components/kit/AddButton';
@@ -18,7 +18,11 @@ interface QuickTaskProps {
 }
 
 /** The add button, and the sheet in which a title is all that a new task needs. */
-export function QuickTask({ today, open, onOpenChange }: QuickTaskProps): ReactElement {
+export const QuickTask = memo(function QuickTask({
+  today,
+  open,
+  onOpenChange,
+}: QuickTaskProps): ReactElement {
   const close = (): void => onOpenChange(false);
   const { form, add, expand, busy, failure } = useQuickTask(today, close);
   const days = [...dueShortcuts(today), { label: dueTitle('undated'), value: null }];
@@ -63,4 +67,4 @@ export function QuickTask({ today, open, onOpenChange }: QuickTaskProps): ReactE
       )}
     </>
   );
-}
+});

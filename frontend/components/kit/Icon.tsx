@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { direction } from '@/device/direction';
 import type { ColorRole } from '@/theme/palette';
 import { usePalette } from '@/theme/usePalette';
@@ -16,7 +16,10 @@ export interface IconProps {
   label?: string;
 }
 
-const flipped = { transform: [{ scaleX: -1 }] };
+const styles = StyleSheet.create({
+  whole: { flexShrink: 0 },
+  flipped: { transform: [{ scaleX: -1 }] },
+});
 
 export function Icon({
   icon: Glyph,
@@ -25,12 +28,13 @@ export function Icon({
   directional,
   label,
 }: IconProps): ReactElement {
-  const meaning = label
-    ? ({ accessible: true, role: 'img', 'aria-label': label } as const)
-    : { 'aria-hidden': true };
+  const glyph = <Glyph aria-hidden size={size} color={usePalette()[color]} style={styles.whole} />;
+  const flipped = directional && direction === 'rtl';
+  if (!label && !flipped) return glyph;
+  const meaning = label ? ({ accessible: true, role: 'img', 'aria-label': label } as const) : {};
   return (
-    <View {...meaning} style={directional && direction === 'rtl' ? flipped : undefined}>
-      <Glyph size={size} color={usePalette()[color]} />
+    <View {...meaning} style={flipped && styles.flipped}>
+      {glyph}
     </View>
   );
 }

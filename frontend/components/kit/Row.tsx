@@ -22,9 +22,13 @@ interface RowProps {
   /** Controls of their own, which stay outside the row's tap area. */
   before?: ReactNode;
   after?: ReactNode;
+  /** It fades, as it is about to go. */
+  leaving?: boolean;
   onPress?: () => void;
   onLongPress?: () => void;
 }
+
+const faded = { opacity: 0.4 };
 
 /** A disc, two lines and a trailing value. */
 export function Row(props: RowProps): ReactElement {
@@ -39,6 +43,7 @@ export function Row(props: RowProps): ReactElement {
     chevron,
     before,
     after,
+    leaving,
     onPress,
     onLongPress,
   } = props;
@@ -66,7 +71,10 @@ export function Row(props: RowProps): ReactElement {
     </>
   );
   return (
-    <View className="min-h-16 flex-row items-center gap-2 border-b border-outline-variant/50 px-4">
+    <View
+      className="min-h-16 flex-row items-center gap-2 border-b border-outline-variant/50 px-4"
+      style={leaving && faded}
+    >
       {before}
       {onPress ? (
         <Tap className={layout} onPress={() => onPress()} onLongPress={onLongPress}>

@@ -14,7 +14,9 @@ import { memoByValue } from '@/components/kit/memo-by-value';
 import { Row } from '@/components/kit/Row';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
+import { useLeaving } from '@/components/kit/useLeaving';
 import { useRoom } from '@/components/kit/useRoom';
+import { isStrayTap } from '@/device/double-tap';
 import { useAccount } from '@/hooks/shell/useAccount';
 import type { TaskActions } from '@/hooks/tasks/useTaskActions';
 import { t } from '@/locales';
@@ -29,8 +31,13 @@ interface TaskRowProps {
   withAssignees?: boolean;
 }
 
-function StatusCircle({ task, actions }: Pick<TaskRowProps, 'task' | 'actions'>): ReactElement {
-  const closed = task.status === 'closed';
+interface StatusCircleProps {
+  task: Task;
+  closed: boolean;
+  onPress: () => void;
+}
+
+function StatusCircle({ task, closed, onPress }: StatusCircleProps): ReactElement {
   const frame = '-ms-1 size-11 items-center justify-center';
   if (!task.can.close && !task.can.reopen) {
     return (
@@ -44,7 +51,7 @@ function StatusCircle({ task, actions }: Pick<TaskRowProps, 'task' | 'actions'>)
       role="checkbox"
       aria-checked={closed}
       aria-label={t(`dashboard.task.${closed ? 'reopen' : 'close'}`, { title: task.title })}
-      onPress={() => (closed ? actions.reopen(task) : actions.close(task))}
+      onPress={onPress}
       className={frame}
     >
       <Icon icon={closed ? CircleCheck : Circle} size={26} color={closed ? 'primary' : 'outline'} />
@@ -107,6 +114,11 @@ function When({ task, today }: Pick<TaskRowProps, 'task' | 'today'>): ReactEleme
 export const TaskRow = memoByValue(function TaskRow(props: TaskRowProps): ReactElement {
   const { task, today, actions, withAssignees } = props;
   const [rescheduling, setRescheduling] = useState(false);
+  const [leaving, leave] = useLeaving();
+  const closed = task.status === 'closed';
+  function toggle(): void {
+    if (!isStrayTap(task.id)) leave(() => actions[closed ? 'reopen' : 'close'](task));
+  }
   // Alone at the end of a row, "Today" would only repeat its header.
   const obvious = !withAssignees && task.status === 'open' && task.due_date === today;
   const movable = task.can.edit && task.status === 'open';
@@ -124,7 +136,8 @@ export const TaskRow = memoByValue(function TaskRow(props: TaskRowProps): ReactE
       <Row
         title={task.title}
         marks={!narrow && marks}
-        before={<StatusCircle task={task} actions={actions} />}
+        before={<StatusCircle task={task} closed={closed !== leaving} onPress={toggle} />}
+        leaving={leaving}
         trailing={!narrow && details}
         onPress={() => router.push(`/tasks/${task.id}`)}
         onLongPress={movable ? () => setRescheduling(true) : undefined}

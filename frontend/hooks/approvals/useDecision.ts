@@ -1,5 +1,6 @@
 import type { Approval } from '@diwan/contract/approvals';
-import { useDecide, type Ruling } from '@/data/decisions';
+import { useQueryClient } from '@tanstack/react-query';
+import { decide, type Ruling } from '@/data/decisions';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { t } from '@/locales';
 import { ask } from '@/stores/questions';
@@ -18,12 +19,12 @@ export interface DecisionActions {
 /** A decided row unmounts at once, so all that follows hangs on the promise and not on the row. */
 export function useDecision(record: Approval): DecisionActions {
   const me = useAccount();
-  const { mutateAsync } = useDecide(record, me);
+  const client = useQueryClient();
 
   async function rule(ruling: Ruling): Promise<boolean> {
     pauseTaps();
     // The write itself says why it failed.
-    const outcome = await mutateAsync(ruling).catch(() => undefined);
+    const outcome = await decide(client, ruling, me).catch(() => undefined);
     if (!outcome || !isSignedIn(me.id)) return false;
 
     const { record: after, tooLate } = outcome;

@@ -2,7 +2,7 @@ import { newExpense, type Expense, type NewExpense } from '@diwan/contract/expen
 import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { loadExpense, useCreateExpense, useUpdateExpense } from '@/data/expenses';
-import { failedWith } from '@/data/http';
+import { failedWith } from '@/data/call-error';
 import { rebased, showMerged } from '@/forms/rebase';
 import { useCreation } from '@/forms/useCreation';
 import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';

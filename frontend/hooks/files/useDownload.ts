@@ -1,6 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import type { Action } from '@/components/kit/Button';
-import { CallError } from '@/data/http';
+import { CallError } from '@/data/call-error';
 import { receiveFile } from '@/data/transfers';
 import { saveFile, savesBySharing } from '@/device/saved-files';
 import { t } from '@/locales';

@@ -1,7 +1,7 @@
 import type { Task } from '@diwan/contract/tasks';
+import { useQueryClient } from '@tanstack/react-query';
 import { useMemo } from 'react';
-import { useChangeTask, withDueDate, withStatus } from '@/data/task-actions';
-import { DOUBLE_TAP_MS } from '@/device/double-tap';
+import { changeTask, withDueDate, withStatus } from '@/data/task-actions';
 import { t } from '@/locales';
 import { weekdayDate } from '@/locales/format';
 import { toast } from '@/stores/toasts';
@@ -12,32 +12,19 @@ export interface TaskActions {
   reschedule: (task: Task, day: string) => void;
 }
 
-const lastClosed = { id: '', at: -Infinity };
-
-/** A closed task's row leaves at once, so the second half of a double tap lands on the next one. */
-function isStrayTap({ id }: Task): boolean {
-  const at = performance.now();
-  if (id !== lastClosed.id && at - lastClosed.at < DOUBLE_TAP_MS) return true;
-  Object.assign(lastClosed, { id, at });
-  return false;
-}
-
 /** Each shows at once and offers Undo. Call it once for a screen; its answer never changes. */
 export function useTaskActions(): TaskActions {
-  const { mutate } = useChangeTask();
+  const client = useQueryClient();
   return useMemo(() => {
     function change(before: Task, after: Task, undone: Task, message: string): void {
       toast(message, {
         label: t('common.undo'),
-        onPress: () => mutate({ before: after, after: undone }),
+        onPress: () => changeTask(client, { before: after, after: undone }),
       });
-      mutate({ before, after });
+      changeTask(client, { before, after });
     }
     return {
-      close(task) {
-        if (isStrayTap(task)) return;
-        change(task, withStatus(task, 'closed'), task, t('dashboard.task.closed'));
-      },
+      close: (task) => change(task, withStatus(task, 'closed'), task, t('dashboard.task.closed')),
       reopen: (task) => change(task, withStatus(task, 'open'), task, t('dashboard.task.reopened')),
       reschedule(task, day) {
         if (day === task.due_date) return;
@@ -46,5 +33,5 @@ export function useTaskActions(): TaskActions {
         change(task, moved, withDueDate(moved, task.due_date), message);
       },
     };
-  }, [mutate]);
+  }, [client]);
 }

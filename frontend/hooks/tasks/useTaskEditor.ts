@@ -2,7 +2,7 @@ import { ids } from '@diwan/contract/fields';
 import { limits } from '@diwan/contract/limits';
 import { newTask, type NewTask, type Task } from '@diwan/contract/tasks';
 import { useState } from 'react';
-import { CallError, failedWith } from '@/data/http';
+import { CallError, failedWith } from '@/data/call-error';
 import { loadTask, useUpdateTask } from '@/data/tasks';
 import { changedFields, isEmpty } from '@/forms/changed-fields';
 import { rebased, showMerged } from '@/forms/rebase';

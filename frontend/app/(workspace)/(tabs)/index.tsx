@@ -1,9 +1,10 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { EntryRow } from '@/components/dashboard/EntryRow';
 import { Greeting } from '@/components/dashboard/Greeting';
 import { idlePrompt } from '@/components/dashboard/prompts';
 import { QuickTask } from '@/components/dashboard/QuickTask';
 import { SummaryPager } from '@/components/dashboard/SummaryPager';
+import { Later } from '@/components/kit/Later';
 import { Prompt } from '@/components/kit/Prompt';
 import { RecordList } from '@/components/kit/RecordList';
 import { Screen } from '@/components/kit/Screen';
@@ -17,8 +18,7 @@ export default function DashboardScreen(): ReactElement {
   const { today, summary, list } = useToDo();
   const actions = useTaskActions();
   const [adding, setAdding] = useState(false);
-  // The add button's form is built after the first frame.
-  const painted = useDeferredValue(true, false);
+
   const idle = idlePrompt(account, summary?.counts, () => setAdding(true));
   return (
     <Screen tab>
@@ -41,8 +41,10 @@ export default function DashboardScreen(): ReactElement {
         }
         empty={idle}
       />
-      {account.can.create_task && painted && (
-        <QuickTask today={today} open={adding} onOpenChange={setAdding} />
+      {account.can.create_task && (
+        <Later>
+          <QuickTask today={today} open={adding} onOpenChange={setAdding} />
+        </Later>
       )}
     </Screen>
   );
