@@ -1,21 +1,9 @@
-import type { RecordKind } from '@diwan/contract/records';
+import { recordKind, type RecordKind } from '@diwan/contract/records';
 import type { QueryClient } from '@tanstack/react-query';
 
 export type Topic = RecordKind | 'dashboard' | 'approval' | 'server';
 
-const everything: Topic[] = [
-  'dashboard',
-  'approval',
-  'project',
-  'task',
-  'meeting',
-  'expense',
-  'asset',
-  'payment_link',
-  'file',
-  'user',
-  'notification',
-];
+const everything: Topic[] = ['dashboard', 'approval', ...recordKind.options];
 
 /** Where a change to each kind of record can show. */
 const showsIn: Record<RecordKind, Topic[]> = {
