@@ -99,6 +99,33 @@ test('a draft and an upload stay with their task', async ({ agency, open }) => {
   await uploaded(page);
   await page.reload();
   await expect(replyBox(page)).toHaveValue('Half a thought');
+  await uploaded(page);
+});
+
+test('after a restart a photo is still sent once, and one that never uploaded says so', async ({
+  agency,
+  open,
+}) => {
+  const task = await assign(agency.manager, [agency.staff], 'Proofs');
+  const thread = `/tasks/${task.id}/responses`;
+  const page = await open(agency.staff, `/tasks/${task.id}`);
+  await attachPhoto(page);
+  await uploaded(page);
+  await loseNextAnswer(page, agency.url + thread);
+  await button(page, 'Send').click();
+  await expect(page.getByRole('alert')).toBeVisible();
+  await page.reload();
+  await uploaded(page);
+  await button(page, 'Send').click();
+  await expect(button(page, /^Remove/)).toBeHidden();
+  expect(await agency.manager.list(thread)).toMatchObject([{ files: [{ name: 'site.jpg' }] }]);
+
+  await page.route(`${agency.url}/files`, () => {});
+  await attachPhoto(page);
+  await expect(button(page, /^Cancel the upload/)).toBeVisible();
+  await page.reload();
+  await expect(shown(page, 'The app closed before this was uploaded')).toHaveCount(1);
+  await expect(button(page, /^Remove/)).toHaveCount(1);
 });
 
 for (const locale of ['en', 'ar']) {

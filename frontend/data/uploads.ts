@@ -9,6 +9,7 @@ import { isOnline, useConnection } from '@/stores/connection';
 import { allUploads, changeUpload, setUploads, type Upload } from '@/stores/uploads';
 import { noteChange } from './changes';
 import { CallError, failedWith } from './call-error';
+import { keepUploads, restoreUploads, stopKeepingUploads } from './kept-uploads';
 import { sendFile } from './transfers';
 
 // More would starve the app's other calls of connections.
@@ -25,7 +26,7 @@ function failure(error: unknown): Partial<Upload> {
   };
 }
 
-async function send({ id, picked, destination }: Upload): Promise<void> {
+async function send({ id, scope, picked, destination }: Upload): Promise<void> {
   const stop = new AbortController();
   underWay.set(id, stop);
   changeUpload(id, { state: 'sending' });
@@ -41,6 +42,7 @@ async function send({ id, picked, destination }: Upload): Promise<void> {
     changeUpload(id, failure(error));
   } finally {
     underWay.delete(id);
+    keepUploads(scope);
     sendWaiting();
   }
 }
@@ -67,8 +69,15 @@ export function startUploads(
       : { ...upload, state: 'waiting' };
   });
   setUploads([...allUploads(), ...added]);
+  keepUploads(target.scope);
   sendWaiting();
   return added.map(({ id }) => id);
+}
+
+export async function resumeUploads(client: QueryClient, scope: string): Promise<void> {
+  cache = client;
+  await restoreUploads(scope);
+  sendWaiting();
 }
 
 export function retryUpload(id: string): void {
@@ -80,15 +89,17 @@ export function retryUpload(id: string): void {
 export function removeUploads(ids: string[]): void {
   const removed = allUploads().filter(({ id }) => ids.includes(id));
   setUploads(allUploads().filter((upload) => !removed.includes(upload)));
-  for (const { id, picked } of removed) {
+  for (const { id, scope, picked } of removed) {
     underWay.get(id)?.abort();
     picked.discard();
+    keepUploads(scope);
   }
 }
 
 /** At the end of a session: no upload goes on, and no file stays on the device. */
 export function forgetFiles(): Promise<void> {
   cache = undefined;
+  stopKeepingUploads();
   removeUploads(allUploads().map(({ id }) => id));
   return wipeSavedFiles();
 }

@@ -1,7 +1,7 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
-import type { FileSource, PickedFile, PickOutcome } from './picked-file';
+import type { FileSource, FileTrace, PickedFile, PickOutcome } from './picked-file';
 
 const photoOptions: ImagePicker.ImagePickerOptions = {
   mediaTypes: 'images',
@@ -15,6 +15,7 @@ function picked(copy: File, name: string, mime = 'application/octet-stream'): Pi
     name,
     mime,
     size: copy.size,
+    uri: copy.uri,
     // React Native streams a part with a `uri` from disk; the DOM's types know only Blob.
     part: { uri: copy.uri, name, type: mime } as unknown as Blob,
     discard() {
@@ -23,6 +24,10 @@ function picked(copy: File, name: string, mime = 'application/octet-stream'): Pi
     },
   };
 }
+
+/** A file that was picked before a restart. It is empty if the system has cleared the copy. */
+export const reopen = ({ uri, name, mime }: FileTrace): PickedFile =>
+  picked(new File(uri), name, mime);
 
 function photos({ assets }: ImagePicker.ImagePickerResult): PickedFile[] {
   return (assets ?? []).map(({ uri, fileName, mimeType }) => {

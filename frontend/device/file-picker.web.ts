@@ -1,4 +1,4 @@
-import type { FileSource, PickedFile, PickOutcome } from './picked-file';
+import type { FileSource, FileTrace, PickedFile, PickOutcome } from './picked-file';
 
 const attributes: Record<FileSource, Record<string, string>> = {
   camera: { accept: 'image/*', capture: 'environment' },
@@ -10,9 +10,14 @@ const picked = (file: File): PickedFile => ({
   name: file.name,
   mime: file.type,
   size: file.size,
+  uri: '',
   part: file,
   discard: () => undefined,
 });
+
+/** A page loses its picked files when it closes, so this one is empty. */
+export const reopen = ({ name, mime }: FileTrace): PickedFile =>
+  picked(new File([], name, { type: mime }));
 
 /** The browser asks for any permission itself. */
 export function pickFiles(source: FileSource): Promise<PickOutcome> {

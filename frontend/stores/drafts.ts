@@ -28,7 +28,8 @@ export function writeDraft(userId: string, taskId: string, changes: Partial<Draf
   const key = keyOf(userId, taskId);
   const draft = { ...readDraft(userId, taskId), ...changes };
   useDrafts.setState({ [key]: draft });
-  void (draft.body ? localData.setItem(key, JSON.stringify(draft)) : localData.removeItem(key));
+  const inUse = draft.body !== '' || draft.id !== undefined;
+  void (inUse ? localData.setItem(key, JSON.stringify(draft)) : localData.removeItem(key));
 }
 
 /** One person's unsent reply to one task. It outlasts the screen and the app. */

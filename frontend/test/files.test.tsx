@@ -8,7 +8,7 @@ import * as ImagePicker from 'expo-image-picker';
 import { shareAsync } from 'expo-sharing';
 import { Linking } from 'react-native';
 import { signOut } from '@/data/session';
-import { agency, openApp, setNetwork } from './harness';
+import { agency, device, openApp, restartApp, setNetwork } from './harness';
 import { cachedFiles, cacheFolder, pickerCopy } from './phone-files';
 
 jest.mock('expo-file-system', () => jest.requireActual('./phone-files').expoFileSystem);
@@ -73,6 +73,30 @@ test('photos from the camera and the library go into a reply', async () => {
   const [{ files }] = await staff.list(`/tasks/${task.id}/responses`);
   expect(files.map(({ name }) => name).sort()).toEqual(['IMG_1.png', 'shot.png', 'اللوحة.png']);
   await waitFor(() => expect(cachedFiles()).toEqual([]));
+});
+
+test('a file picked offline is uploaded after a restart, and forgotten at sign-out', async () => {
+  const person = await agency.hire('staff');
+  const task = await person.create('/tasks', { title: 'Permit', assignee_ids: [person.id] });
+  await openApp(person, `/tasks/${task.id}`);
+  await press('Attach files');
+  setNetwork(false);
+  await pickDocument('Permit.pdf', pdf);
+  await screen.findByText(/will upload when you are back online/);
+
+  const [copy] = cachedFiles();
+  const restarted = restartApp(`/tasks/${task.id}`);
+  // The harness quits by ending the session, which wipes what a real restart leaves.
+  pickerCopy(copy, pdf);
+  setNetwork(true);
+  await restarted;
+  await screen.findByRole('button', { name: 'Remove Permit.pdf' });
+  await screen.findByText('1 KB');
+
+  const stored = () => [...device.database.values()].join();
+  expect(stored()).toContain('Permit.pdf');
+  await signOut();
+  expect(stored()).not.toContain('Permit.pdf');
 });
 
 test('a denied permission is explained with a way to Settings, and documents still work', async () => {

@@ -20,7 +20,7 @@ class Entry {
   }
 
   get size() {
-    return fs.statSync(this.path).size;
+    return this.exists ? fs.statSync(this.path).size : 0;
   }
 
   create = () => fs.mkdirSync(dirname(this.path), { recursive: true });

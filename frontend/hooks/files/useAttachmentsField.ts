@@ -19,7 +19,7 @@ export function useAttachmentsField(
   onChange: (entries: string[]) => void,
 ): Uploads {
   const [scope] = useState(newId);
-  const uploads = useUploads(scope, { owner_type });
+  const uploads = useUploads(scope, { owner_type }, { passing: true });
   const items = uploads.items.filter(({ id }) => entries.map(idOf).includes(id));
 
   const current = entries.map((entry) => {

@@ -1,8 +1,9 @@
 import type { Destination } from '@diwan/contract/files';
 import { limits } from '@diwan/contract/limits';
 import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { useShallow } from 'zustand/react/shallow';
-import { removeUploads, retryUpload, startUploads } from '@/data/uploads';
+import { removeUploads, resumeUploads, retryUpload, startUploads } from '@/data/uploads';
 import type { PickedFile } from '@/device/picked-file';
 import { t } from '@/locales';
 import { useUploadList, type Upload } from '@/stores/uploads';
@@ -25,9 +26,19 @@ function obstacle(items: Upload[]): string | undefined {
   return items.every(({ state }) => state === 'done') ? undefined : t('files.stillUploading');
 }
 
-/** The uploads of one scope, such as a task's reply. They stay with it while other screens show. */
-export function useUploads(scope: string, destination: Destination): Uploads {
+/**
+ * The uploads of one scope, such as a task's reply. They stay with it while other screens show and,
+ * unless they are `passing` like the form that holds them, across restarts.
+ */
+export function useUploads(
+  scope: string,
+  destination: Destination,
+  { passing = false } = {},
+): Uploads {
   const client = useQueryClient();
+  useEffect(() => {
+    if (!passing) void resumeUploads(client, scope);
+  }, [client, scope, passing]);
   const items = useUploadList(
     useShallow(({ uploads }) => uploads.filter((upload) => upload.scope === scope)),
   );
