@@ -96,6 +96,20 @@ test('acceptance 6: minutes reach everyone when the mail server was down at firs
   await expect(shown(page, /Not sent/)).toBeHidden();
 });
 
+test('minutes whose mail failed for good are sent again', async ({ agency, open }) => {
+  const { manager } = agency;
+  const meeting = await organize(manager);
+  await manager.act(`/meetings/${meeting.id}/finalize`);
+  await agency.sql("update meeting_participants set delivery = 'failed'");
+  const page = await open(manager, `/meetings/${meeting.id}`);
+  await expect(shown(page, `Not sent to ${manager.name}`)).toBeVisible();
+
+  await smtp.start();
+  await button(page, 'Send the minutes again').click();
+  await expectMinutes([manager.email], meeting.title);
+  await expect(shown(page, /Not sent|Send the minutes again/)).toHaveCount(0);
+});
+
 test('an edit adds an attachment and keeps what someone else changed meanwhile', async ({
   agency: { manager, staff },
   open,
