@@ -57,11 +57,16 @@ test('the feed marks what is unread, and each alert opens its own record', async
 
 test('without the live connection, the poll brings each alert once', async ({ agency, open }) => {
   await assign(agency, 'Brief');
-  const page = await open(agency.staff, '/alerts');
+  const page = await open(agency.staff, '/more');
+  await page.goto(`${agency.url}/health`);
   await page.clock.install();
   await page.routeWebSocket('**/events', (socket) => socket.close());
-  // The first poll only notes what is already in the feed.
-  await page.reload({ waitUntil: 'networkidle' });
+  // The first poll only notes what is already in the feed. Here nothing else asks for that address.
+  await Promise.all([
+    page.waitForResponse(/\/notifications$/),
+    page.goto(`${agency.url}/app/more`),
+  ]);
+  await alertsTab(page).click();
   await expect(button(page, /^Unread.*Brief/)).toBeVisible();
 
   await assign(agency, 'Proofs');

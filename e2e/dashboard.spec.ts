@@ -80,15 +80,17 @@ for (const [locale, forwards] of [
     await expect(bar).not.toBeInViewport();
 
     const screen = await page.context().newCDPSession(page);
+    // The touches carry their own times, or the flick's reach would depend on the machine's speed.
+    // It covers under half a page: Chromium carries a longer one past the next page.
+    let now = Date.now();
     const touch = (type, moved) =>
       screen.send('Input.dispatchTouchEvent', {
         type,
+        timestamp: (now += 8) / 1000,
         touchPoints: moved === undefined ? [] : [{ x: 195 + forwards * (moved - 140), y: 150 }],
       });
     await touch('touchStart', 0);
-    for (const moved of [40, 100, 160, 220, 280]) await touch('touchMove', moved);
-    // The finger rests before it lifts, since a fling's reach depends on the machine's speed.
-    await page.waitForTimeout(300);
+    for (const moved of [30, 60, 90, 120, 150]) await touch('touchMove', moved);
     await touch('touchEnd');
     await expect(dots.nth(1)).toHaveAttribute('aria-selected', 'true');
     await expect(bar).toBeInViewport({ ratio: 1 });
