@@ -22,7 +22,7 @@ console.log('Anyone on this network can sign in to the demo while it runs.');
 
 const backend = spawn(process.execPath, ['--import', 'tsx', 'backend/src/cli.ts', 'demo'], {
   cwd: root,
-  env: { ...environment, HOST: '0.0.0.0', PUBLIC_URL: url },
+  env: { ...environment, HOST: '0.0.0.0', PUBLIC_URL: url, MALLOC_ARENA_MAX: '2' },
   stdio: ['ignore', 'inherit', 'inherit'],
 });
 const expoCli = createRequire(`${frontend}/`).resolve('expo/bin/cli');
