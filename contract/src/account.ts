@@ -45,7 +45,8 @@ export const codeRequest = z.object({ email });
 
 export const codeAnswer = z.object({
   email,
-  code: line(40).overwrite(latinDigits),
+  // A pasted code may bring a dash, a full stop or the mail's own words along.
+  code: line(40).overwrite((typed) => latinDigits(typed).replace(/\D/g, '') || typed),
 });
 
 const accountChanges = z

@@ -21,7 +21,11 @@ function ambiguous(typed: string): Wording {
   };
 }
 
+/** A space among digits can only group thousands: "12 50" is not 1250. */
+const straySpace = /\p{Nd}\s+(?!\p{Nd}{3}(?!\p{Nd}))\p{Nd}/u;
+
 function readFils(typed: string): bigint | Wording {
+  if (straySpace.test(typed)) return notAnAmount;
   const plain = latinDigits(typed)
     .replace(/^(kwd|kd|د\.ك\.?)|(kwd|kd|د\.ك\.?)$/i, '')
     .replaceAll('٫', '.')

@@ -37,9 +37,11 @@ export const optionalLine = (most: number = limits.title): z.ZodString =>
 export const line = (most: number = limits.title): z.ZodString =>
   optionalLine(most).refine(hasInk, problem(required));
 
+/** A space inside is refused: dropping it would turn "Huda huda@…" into someone else's address. */
 export const email = z
   .string()
-  .overwrite(withoutInvisibles)
+  .overwrite((typed) => typed.replace(/\p{Cf}/gu, ''))
+  .trim()
   .toLowerCase()
   .max(254)
   .check(z.email());

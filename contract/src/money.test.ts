@@ -32,6 +32,8 @@ describe('an amount as typed', () => {
     ['12.3456', 'Use at most 3 decimals.'],
     ['5,000', '5,000 could mean 5.000 or 5000. Type one of those.'],
     ['1,25.5', 'Enter an amount, such as 12.500.'],
+    ['12 50', 'Enter an amount, such as 12.500.'],
+    ['١ ٢', 'Enter an amount, such as 12.500.'],
     ['1e3', 'Enter an amount, such as 12.500.'],
     ['.', 'Enter an amount, such as 12.500.'],
     ['-1', 'Enter an amount from 0.000 to 999,999,999.999.'],

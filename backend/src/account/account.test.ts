@@ -32,6 +32,16 @@ it('signs in whatever the address’s case and the code’s digits, once', async
   expect([second.status, second.body.message]).toEqual([401, 'Code invalid or expired']);
 });
 
+it('reads a code out of pasted text, and never joins a name onto an address', async () => {
+  const { email } = await invite();
+  await requestCode(`\u200f${email}\u200e `);
+  expect((await verify(email, 'Your code is 123-456.')).status).toBe(200);
+  const pasted = { email: 'Huda huda@example.com', name: 'Huda', role: 'staff' };
+  expect((await agency.admin.post('/users', pasted)).body.fields).toEqual({
+    email: 'Enter a valid email address.',
+  });
+});
+
 it('answers unknown and deactivated addresses like invited ones, and mails them nothing', async () => {
   const [invited, former] = [await invite(), await invite()];
   await agency.admin.edit(`/users/${former.id}`, { active: false });
