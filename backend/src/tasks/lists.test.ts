@@ -86,11 +86,15 @@ it('finds any part of a title, however its Arabic is spelled', async () => {
     'حَمْلَة رمضـــان': {},
     '50% OFF': {},
     '500 flyers_v2': {},
+    'ڤيديو عبد الله': {},
+    '“Big” sale – final': {},
   });
   for (const [q, title] of [
     ['اعلان', 'مراجعة الإعلان'],
     ['حمله', 'حَمْلَة رمضـــان'],
     ['رمضان', 'حَمْلَة رمضـــان'],
+    ['فيديو عبدالله', 'ڤيديو عبد الله'],
+    ['"big" sale - final', '“Big” sale – final'],
     ['off', '50% OFF'],
     ['50%', '50% OFF'],
     ['_', '500 flyers_v2'],

@@ -30,7 +30,7 @@ export const createdAt = (): HasDefault<NotNull<InstantColumn>> => instant().not
 export const dinars = (): PgNumericBuilderInitial<''> => numeric({ precision: 12, scale: 3 });
 
 /**
- * A column's text as search compares it; see `search_key` in the first migration. Ligatures can
+ * A column's text as search compares it; see `search_key` in the migrations. Ligatures can
  * unfold to many letters, so it is cut to what an index entry holds.
  */
 export const searchKey = (column: string): HasGenerated<TextColumn, { type: 'always' }> =>
