@@ -151,3 +151,26 @@ test('a header counts all of its group, and scrolling reaches the last task', as
   await circle(page, 'The last one').click();
   await expectGroups(page, { Overdue: 45 });
 });
+
+test('out of sight it takes no keys and loads nothing, and comes back where it was', async ({
+  agency,
+  open,
+}) => {
+  const { staff } = agency;
+  for (let index = 0; index < 45; index++) await assign(staff, staff, `Task ${index}.`);
+  const page = await open(staff);
+  await expectGroups(page, { 'No date': 45 });
+  await dashboard(page).evaluate((list) => list.scrollBy(0, 100));
+  const listed = [];
+  page.on('request', (request) => request.url().includes('/tasks?') && listed.push(request.url()));
+
+  await page.getByRole('tab', { name: 'More' }).click();
+  await expect(dashboard(page)).toBeHidden();
+  await assign(agency.manager, staff, 'Meanwhile', { due_date: LONG_AGO });
+  await expect(page.getByRole('tab', { name: /Alerts.*1/ })).toBeVisible();
+  expect(listed).toEqual([]);
+
+  await page.getByRole('tab', { name: 'Dashboard' }).click();
+  await expect(circle(page, 'Meanwhile')).toBeVisible();
+  expect(await dashboard(page).evaluate((list) => list.scrollTop)).toBe(100);
+});

@@ -7,11 +7,11 @@ import {
   type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
-import { useIsFocused } from 'expo-router';
 import { useMemo } from 'react';
 import type { Loadable, PagedList } from '@/components/kit/loadable';
 import { afterPaint } from '@/device/paint';
 import type { Topic } from './changes';
+import { useInSight } from './useInSight';
 import { failedWith } from './call-error';
 
 /** Its first part says which changes make the answer stale. */
@@ -42,7 +42,7 @@ export function useRead<Data>(
   load: (signal: AbortSignal) => Promise<Data>,
   options?: ReadOptions<NoInfer<Data>>,
 ): Loadable<Data> {
-  const subscribed = useIsFocused();
+  const subscribed = useInSight();
   const query = useQuery({
     ...options,
     queryKey,
@@ -60,7 +60,7 @@ export function usePages<Item>(
   const query = useInfiniteQuery({
     queryKey,
     enabled,
-    subscribed: useIsFocused(),
+    subscribed: useInSight(),
     queryFn: ({ pageParam, signal }) => firstScreenDrawn.then(() => load(pageParam, signal)),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next_cursor ?? undefined,

@@ -100,7 +100,7 @@ export function BudgetChart({ budgets }: { budgets: Budget[] }): ReactElement {
   );
   return (
     <View className="grow justify-center px-2">
-      <View onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setWidth(layout.width)}>
         <View className="absolute w-full" style={{ top: LABEL_HEIGHT }}>
           {width > 0 && <Bars budgets={budgets} largest={largest} width={width} />}
         </View>

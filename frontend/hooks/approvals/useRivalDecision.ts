@@ -1,8 +1,8 @@
 import type { Approval } from '@diwan/contract/approvals';
-import { useIsFocused } from 'expo-router';
 import { useEffect } from 'react';
 import { loadApproval } from '@/data/decisions';
 import { liveEvents } from '@/data/live';
+import { useInSight } from '@/data/useInSight';
 import { useAccount } from '@/hooks/shell/useAccount';
 import { isSignedIn } from '@/stores/session';
 import { newsToast } from '@/stores/toasts';
@@ -21,7 +21,7 @@ export function useRivalDecision(record: Approval): void {
   const { kind, id } = record;
   const announcedId = record.kind === 'expense' ? id : record.meeting_id;
   const myId = useAccount().id;
-  const inSight = useIsFocused();
+  const inSight = useInSight();
   useEffect(() => {
     if (!inSight) return undefined;
     let changed = false;
