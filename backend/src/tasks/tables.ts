@@ -41,6 +41,8 @@ export const tasks = pgTable(
     created_by: userId().notNull(),
     created_at: createdAt(),
     closed_at: instant(),
+    // A trigger keeps this, so that a list costs the same however long its threads are.
+    reply_count: integer().notNull().default(0),
     // Two ascending keys give open tasks by due date and priority, and closed ones newest first.
     sort_day: date().generatedAlwaysAs(
       sql`coalesce(case when closed_at is null then due_date end, ${noDueDate})`,

@@ -1,14 +1,14 @@
 import type { PageQuery } from '@diwan/contract/paging';
 import type { Task, TaskFilters } from '@diwan/contract/tasks';
-import { eq, isNull, sql, type SQL } from 'drizzle-orm';
-import { all, bool, columns, count, json } from '../core/database/json';
+import { eq, sql, type SQL } from 'drizzle-orm';
+import { all, bool, columns, json } from '../core/database/json';
 import { keyedItems, onPage, type KeyedItems } from '../core/database/paging';
 import { perRole } from '../core/database/templates';
 import { projectLabel } from '../projects/labels';
 import { people } from '../users/views';
 import { taskFilter, taskSelection } from './filters';
 import { mayCloseTask, mayEditTask, taskVisible } from './policy';
-import { taskAssignees, taskResponses, tasks } from './tables';
+import { taskAssignees, tasks } from './tables';
 
 export const taskView = perRole((viewer): SQL<Task> =>
   json({
@@ -16,10 +16,7 @@ export const taskView = perRole((viewer): SQL<Task> =>
     ...columns(tasks, 'client_visible', 'created_by', 'created_at', 'closed_at', 'version'),
     project: projectLabel(viewer, tasks.project_id),
     assignees: people(viewer, taskAssignees, eq(taskAssignees.task_id, tasks.id)),
-    reply_count: count(
-      taskResponses,
-      all(eq(taskResponses.task_id, tasks.id), isNull(taskResponses.event)),
-    ),
+    reply_count: tasks.reply_count,
     can: json({
       edit: mayEditTask(viewer),
       close: all(sql`${tasks.status} = 'open'`, mayCloseTask(viewer)),
