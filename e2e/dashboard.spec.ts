@@ -80,17 +80,17 @@ for (const [locale, forwards] of [
     await expect(bar).not.toBeInViewport();
 
     const screen = await page.context().newCDPSession(page);
-    // The touches carry their own times, or the flick's reach would depend on the machine's speed.
-    // It covers under half a page: Chromium carries a longer one past the next page.
-    let now = Date.now();
+    // By their own clock the touches are 100 ms apart, so the finger rests before it lifts. Chromium
+    // carries a fling past the next page or not, depending on how late its first frame is.
+    let now = Date.now() - 1000;
     const touch = (type, moved) =>
       screen.send('Input.dispatchTouchEvent', {
         type,
-        timestamp: (now += 8) / 1000,
+        timestamp: (now += 100) / 1000,
         touchPoints: moved === undefined ? [] : [{ x: 195 + forwards * (moved - 140), y: 150 }],
       });
     await touch('touchStart', 0);
-    for (const moved of [30, 60, 90, 120, 150]) await touch('touchMove', moved);
+    for (const moved of [40, 100, 160, 220, 280]) await touch('touchMove', moved);
     await touch('touchEnd');
     await expect(dots.nth(1)).toHaveAttribute('aria-selected', 'true');
     await expect(bar).toBeInViewport({ ratio: 1 });
