@@ -14,6 +14,7 @@ import { View } from 'react-native';
 import { Disc } from '@/components/kit/Icon';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { t } from '@/locales';
 import { dotted, listed, moment } from '@/locales/format';
 
@@ -36,15 +37,16 @@ interface AlertRowProps {
 export const AlertRow = memo(function AlertRow({ alert, onOpen }: AlertRowProps): ReactElement {
   const { type, title, read, created_at } = alert;
   const when = moment(created_at);
+  const { tight } = useRoom();
   return (
     <Tap
       aria-label={listed([!read && t('alerts.unread'), title, when])}
       onPress={() => onOpen(alert)}
       className="flex-row items-center gap-3 border-b border-outline-variant/50 px-4 py-3"
     >
-      <Disc icon={icons[type]} color={read ? 'onSurfaceVariant' : 'primary'} />
+      {!tight && <Disc icon={icons[type]} color={read ? 'onSurfaceVariant' : 'primary'} />}
       <View className="flex-1">
-        <Text variant={read ? 'body' : 'title'} numberOfLines={3}>
+        <Text variant={read ? 'body' : 'title'} numberOfLines={tight ? 6 : 3}>
           {title}
         </Text>
         <Text variant="note" color="onSurfaceVariant">

@@ -8,8 +8,8 @@ import { displayName } from '@/components/kit/Avatars';
 import { IconButton } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
 import { Facts } from '@/components/kit/Facts';
+import { RecordTitle } from '@/components/kit/RecordTitle';
 import { Screen } from '@/components/kit/Screen';
-import { alignmentOf, Paragraph, Text } from '@/components/kit/Text';
 import { t } from '@/locales';
 import { dinars, shortDate } from '@/locales/format';
 import { ConditionTag } from './ConditionTag';
@@ -24,12 +24,7 @@ export function AssetDetail({ asset }: { asset: Asset }): ReactElement {
     >
       <ScrollView contentContainerClassName="pb-4">
         <Card kind="hero" className="gap-3 p-4">
-          <View>
-            <Text variant="note" color="onSurfaceVariant" align={alignmentOf(name)}>
-              {category}
-            </Text>
-            <Paragraph variant="headline">{name}</Paragraph>
-          </View>
+          <RecordTitle title={name} within={category} />
           <View className="flex-row">
             <ConditionTag condition={asset.condition} />
           </View>

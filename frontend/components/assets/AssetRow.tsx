@@ -2,8 +2,8 @@ import type { Asset } from '@diwan/contract/assets';
 import { router } from 'expo-router';
 import Package from 'lucide-react-native/icons/package';
 import { memo, type ReactElement } from 'react';
+import { DottedLine } from '@/components/kit/DottedLine';
 import { Row } from '@/components/kit/Row';
-import { dotted } from '@/locales/format';
 import { ConditionTag } from './ConditionTag';
 
 export const AssetRow = memo(function AssetRow({ asset }: { asset: Asset }): ReactElement {
@@ -12,9 +12,11 @@ export const AssetRow = memo(function AssetRow({ asset }: { asset: Asset }): Rea
     <Row
       icon={Package}
       title={name}
-      note={dotted(tag, holder?.name ?? location)}
+
       trailing={<ConditionTag condition={condition} />}
       onPress={() => router.push(`/assets/${id}`)}
-    />
+    >
+      <DottedLine parts={[tag, holder?.name ?? location]} />
+    </Row>
   );
 });

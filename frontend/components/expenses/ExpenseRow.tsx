@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import ReceiptText from 'lucide-react-native/icons/receipt-text';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { DottedLine } from '@/components/kit/DottedLine';
 import { Icon } from '@/components/kit/Icon';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
 import { t } from '@/locales';
-import { dinars, dotted, firstName, shortDate } from '@/locales/format';
+import { dinars, firstName, shortDate } from '@/locales/format';
 
 const statusColors = { pending: 'warning', approved: 'primary', rejected: 'error' } as const;
 
@@ -28,18 +28,22 @@ export const ExpenseRow = memo(function ExpenseRow({
       icon={ReceiptText}
       title={category}
       marks={files.length > 0 && <Icon icon={Paperclip} size={14} label={t('expenses.receipts')} />}
-      note={dotted(shortDate(spent_on), firstName(creator.name), !inProject && project?.name)}
+
       trailing={
-        <View className="items-end">
+        <>
           <Text variant="label" align="end">
             {dinars(amount)}
           </Text>
           <Text variant="note" color={statusColors[status]} align="end">
             {t(`approvals.statuses.${status}`)}
           </Text>
-        </View>
+        </>
       }
       onPress={() => router.push(`/expenses/${id}`)}
-    />
+    >
+      <DottedLine
+        parts={[shortDate(spent_on), firstName(creator.name), !inProject && project?.name]}
+      />
+    </Row>
   );
 });

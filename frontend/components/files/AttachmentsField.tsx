@@ -34,9 +34,9 @@ export function AttachmentsField<Values extends FieldValues>({
   );
   const error = fieldState.invalid ? (uploads.unfinished ?? fieldState.error?.message) : undefined;
   return (
-    <FieldFrame error={error} hint={hint}>
+    <FieldFrame error={error} hint={hint} focusRef={field.ref}>
       <View className="gap-1.5">
-        <Text variant="label" color="onSurfaceVariant">
+        <Text variant="note" color="onSurfaceVariant" className="px-1">
           {label}
         </Text>
         {kept.map((file) => (

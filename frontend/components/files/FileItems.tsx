@@ -1,14 +1,20 @@
 import type { StoredFile } from '@diwan/contract/files';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { DottedLine } from '@/components/kit/DottedLine';
 import { Row } from '@/components/kit/Row';
 import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { useOpenFile } from '@/hooks/files/useFileAccess';
 import { t } from '@/locales';
-import { dotted, shortDate } from '@/locales/format';
+import { shortDate } from '@/locales/format';
 import { sizeLabel } from './looks';
 import { Thumbnail } from './Thumbnail';
+
+const sizeAndDate = (file: StoredFile): string[] => [
+  sizeLabel(file.size_bytes),
+  shortDate(file.created_at),
+];
 
 export const FileRow = memo(function FileRow({ file }: { file: StoredFile }): ReactElement {
   const open = useOpenFile();
@@ -16,13 +22,10 @@ export const FileRow = memo(function FileRow({ file }: { file: StoredFile }): Re
     <Row
       leading={<Thumbnail file={file} className="size-10 rounded-control" />}
       title={file.name}
-      note={dotted(
-        t(`files.owners.${file.owner_type}`),
-        sizeLabel(file.size_bytes),
-        shortDate(file.created_at),
-      )}
       onPress={() => open(file)}
-    />
+    >
+      <DottedLine parts={[t(`files.owners.${file.owner_type}`), ...sizeAndDate(file)]} />
+    </Row>
   );
 });
 
@@ -40,9 +43,7 @@ export const FileCard = memo(function FileCard({ file }: { file: StoredFile }): 
           <Text variant="noteStrong" numberOfLines={2}>
             {file.name}
           </Text>
-          <Text variant="note" color="onSurfaceVariant">
-            {dotted(sizeLabel(file.size_bytes), shortDate(file.created_at))}
-          </Text>
+          <DottedLine parts={sizeAndDate(file)} />
         </View>
       </Tap>
     </View>

@@ -6,6 +6,7 @@ import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
+import { useRoom } from './useRoom';
 
 interface TagProps {
   label: string;
@@ -23,12 +24,12 @@ export function Tag({ label, tone, icon, endIcon }: TagProps): ReactElement {
   return (
     <View
       className={clsx(
-        'min-h-[30px] max-w-64 flex-row items-center gap-1.5 rounded-control px-3',
+        'min-h-[30px] max-w-full flex-row items-center gap-1.5 rounded-control px-3',
         ground,
       )}
     >
       {icon && <Icon icon={icon} size={14} color={ink} />}
-      <Text variant="note" color={ink} numberOfLines={1} className="shrink">
+      <Text variant="note" color={ink} numberOfLines={useRoom().tight ? 2 : 1} className="shrink">
         {label}
       </Text>
       {endIcon && <Icon icon={endIcon} size={14} color={ink} />}
@@ -51,7 +52,7 @@ export function Chip({ onPress, chosen, hint, ...tag }: ChipProps): ReactElement
       aria-checked={chosen}
       aria-label={hint}
       onPress={() => onPress()}
-      className="min-w-11 justify-center"
+      className="min-w-11 max-w-72 justify-center py-0.5"
     >
       <Tag tone={chosen ? 'secondary' : undefined} {...tag} />
     </Tap>
@@ -70,6 +71,15 @@ export function ChipBar({ children }: PropsWithChildren): ReactElement {
       >
         {children}
       </ScrollView>
+    </View>
+  );
+}
+
+/** Chips of which one is chosen, on as many lines as they need. */
+export function ChipGroup({ label, children }: PropsWithChildren<{ label: string }>): ReactElement {
+  return (
+    <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      {children}
     </View>
   );
 }

@@ -1,8 +1,8 @@
 import Check from 'lucide-react-native/icons/check';
 import SearchX from 'lucide-react-native/icons/search-x';
+import Square from 'lucide-react-native/icons/square';
+import SquareCheck from 'lucide-react-native/icons/square-check';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { t } from '@/locales';
 import { Icon } from './Icon';
 import type { PagedList } from './loadable';
 import { RecordList } from './RecordList';
@@ -18,17 +18,21 @@ export interface Option {
 
 export interface Selection {
   chosenIds: string[];
+  /** More than one can be chosen, so each has a box. */
+  several?: boolean;
   onToggle: (option: Option) => void;
 }
 
 export interface OptionSource {
   list: PagedList<Option>;
   onSearch: (typed: string) => void;
+  emptyMessage: string;
 }
 
 export function OptionRow({
   option,
   chosenIds,
+  several,
   onToggle,
 }: Selection & { option: Option }): ReactElement {
   const chosen = chosenIds.includes(option.id);
@@ -42,7 +46,7 @@ export function OptionRow({
       <Text
         variant={chosen ? 'title' : 'body'}
         color={chosen ? 'primary' : 'onSurface'}
-        className="flex-1"
+        className="min-w-0 flex-1"
       >
         {option.name}
       </Text>
@@ -51,7 +55,15 @@ export function OptionRow({
           {option.note}
         </Text>
       ) : null}
-      <View className="w-5">{chosen && <Icon icon={Check} color="primary" />}</View>
+      {several ? (
+        <Icon
+          icon={chosen ? SquareCheck : Square}
+          size={22}
+          color={chosen ? 'primary' : 'outline'}
+        />
+      ) : (
+        chosen && <Icon icon={Check} color="primary" />
+      )}
     </Tap>
   );
 }
@@ -60,6 +72,7 @@ export function OptionRow({
 export function OptionList({
   list,
   onSearch,
+  emptyMessage,
   ...selection
 }: OptionSource & Selection): ReactElement {
   return (
@@ -68,7 +81,7 @@ export function OptionList({
       <RecordList
         list={list}
         renderItem={(option) => <OptionRow option={option} {...selection} />}
-        empty={{ icon: SearchX, message: t('common.nothingFound') }}
+        empty={{ icon: SearchX, message: emptyMessage }}
       />
     </>
   );

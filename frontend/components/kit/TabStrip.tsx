@@ -4,6 +4,7 @@ import { ScrollView, View } from 'react-native';
 import type { Choice } from './Chip';
 import { Tap } from './Tap';
 import { Text } from './Text';
+import { useRoom } from './useRoom';
 
 interface TabStripProps<Value> {
   tabs: Choice<Value>[];
@@ -11,15 +12,16 @@ interface TabStripProps<Value> {
   onChange: (value: Value) => void;
 }
 
-/** Tabs that share the width, and scroll when large text needs more. */
+/** Tabs that share the width, and take a second line at large text sizes. */
 export function TabStrip<Value>({ tabs, value, onChange }: TabStripProps<Value>): ReactElement {
+  const { narrow, tight } = useRoom();
   return (
     <View className="bg-secondary-container">
       <ScrollView
-        horizontal
+        horizontal={!tight}
         role="tablist"
         showsHorizontalScrollIndicator={false}
-        contentContainerClassName="grow"
+        contentContainerClassName={tight ? 'flex-row flex-wrap' : 'grow'}
       >
         {tabs.map((tab) => {
           const chosen = tab.value === value;
@@ -30,7 +32,8 @@ export function TabStrip<Value>({ tabs, value, onChange }: TabStripProps<Value>)
               aria-selected={chosen}
               onPress={() => onChange(tab.value)}
               className={clsx(
-                'grow items-center justify-center border-b-[3px] px-2',
+                'grow items-center justify-center border-b-[3px]',
+                narrow ? 'px-1' : 'px-2',
                 chosen ? 'border-primary' : 'border-transparent',
               )}
             >

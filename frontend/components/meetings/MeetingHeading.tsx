@@ -11,10 +11,10 @@ import { Card } from '@/components/kit/Card';
 import { Tag } from '@/components/kit/Chip';
 import { Facts } from '@/components/kit/Facts';
 import { Notice } from '@/components/kit/Notice';
-import { alignmentOf, Paragraph, Text } from '@/components/kit/Text';
+import { RecordTitle } from '@/components/kit/RecordTitle';
 import { unsentNotes } from '@/hooks/meetings/useMinutes';
 import { t } from '@/locales';
-import { listed, weekdayDate } from '@/locales/format';
+import { weekdayDate } from '@/locales/format';
 import { heldAt, StatusTag } from './labels';
 
 /** All of a meeting but its items. */
@@ -23,14 +23,7 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
   return (
     <View className="pb-2">
       <Card kind="hero" className="gap-3 p-4">
-        <View>
-          {project && (
-            <Text variant="note" color="onSurfaceVariant" align={alignmentOf(title)}>
-              {project.name}
-            </Text>
-          )}
-          <Paragraph variant="headline">{title}</Paragraph>
-        </View>
+        <RecordTitle title={title} within={project?.name} />
         <View className="flex-row flex-wrap gap-2">
           <StatusTag status={status} />
           <Tag icon={CalendarClock} label={heldAt(held_at, weekdayDate)} />
@@ -50,8 +43,8 @@ export function MeetingHeading({ meeting }: { meeting: Meeting }): ReactElement 
       <Facts
         facts={[
           [t('meetings.organizer'), displayName(organizer)],
-          [t('meetings.participants'), listed(participants.map(displayName))],
-          [t('meetings.guests'), meeting.guest_emails?.join('\n')],
+          [t('meetings.participants'), participants.map(displayName)],
+          [t('meetings.guests'), meeting.guest_emails],
         ]}
       />
     </View>

@@ -3,10 +3,10 @@ import { router } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Link from 'lucide-react-native/icons/link';
 import { memo, type ReactElement } from 'react';
+import { DottedLine } from '@/components/kit/DottedLine';
 import { Row } from '@/components/kit/Row';
-import { Text } from '@/components/kit/Text';
 import { t } from '@/locales';
-import { dinars, dotted, moment } from '@/locales/format';
+import { dinars, moment } from '@/locales/format';
 import { LinkStatusTag } from './LinkStatusTag';
 import { PayButton } from './PayButton';
 
@@ -19,14 +19,13 @@ export const LinkRow = memo(function LinkRow({ link }: { link: PaymentLink }): R
     <Row
       icon={status === 'paid' ? CircleCheck : Link}
       title={dinars(amount)}
-      note={dotted(description, customer_name)}
+
       trailing={!can.pay && <LinkStatusTag status={status} />}
       after={can.pay && <PayButton url={link.url} />}
       onPress={() => router.push(`/payment-links/${id}`)}
     >
-      <Text variant="note" color="onSurfaceVariant">
-        {dotted(when, method && t(`payments.methods.${method}`))}
-      </Text>
+      <DottedLine parts={[description, customer_name]} />
+      <DottedLine parts={[when, method && t(`payments.methods.${method}`)]} />
     </Row>
   );
 });

@@ -47,7 +47,8 @@ export function BudgetCard({ project }: { project: Project }): ReactElement {
   }
   const { over, percentage, bar } = spendingOf(budget, spent);
   return (
-    <Card kind="accent" className="gap-3 px-5 py-4">
+    // Red would glare on the accent colour.
+    <Card kind={over ? 'hero' : 'accent'} className="gap-3 px-5 py-4">
       <View className={headLine}>
         <Amount
           large

@@ -10,7 +10,7 @@ import { Sheet } from '@/components/kit/Sheet';
 import { Tap } from '@/components/kit/Tap';
 import { useRoom } from '@/components/kit/useRoom';
 import { t } from '@/locales';
-import { listed, shortDate } from '@/locales/format';
+import { shortDate } from '@/locales/format';
 import { BudgetCard } from './BudgetCard';
 
 export type TaskShelf = keyof Project['task_counts'];
@@ -86,7 +86,7 @@ export function Overview({ project, onTasks }: OverviewProps): ReactElement {
           [t('projects.name'), project.budget && (tight || name.length > HEADER_FITS) && name],
           [t('projects.dates'), period(project)],
           [othersTitle, others.length > 0 && <People title={othersTitle} people={others} />],
-          [t('projects.clients'), listed(clients.map(displayName))],
+          [t('projects.clients'), clients.map(displayName)],
         ]}
       />
     </ScrollView>

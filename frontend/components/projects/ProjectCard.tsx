@@ -8,6 +8,7 @@ import { Tag } from '@/components/kit/Chip';
 import { Disc } from '@/components/kit/Icon';
 import { ProgressBar } from '@/components/kit/ProgressBar';
 import { Text } from '@/components/kit/Text';
+import { useRoom } from '@/components/kit/useRoom';
 import { t } from '@/locales';
 import { spendingOf } from './spending';
 import { statusLabel, statusTones } from './status';
@@ -47,15 +48,16 @@ export const ProjectCard = memo(function ProjectCard({
   project: Project;
 }): ReactElement {
   const { id, name, status, budget, spent, task_counts } = project;
+  const { tight } = useRoom();
   return (
     <Card
       kind="row"
       className="gap-1.5 px-3.5 py-2.5"
       onPress={() => router.push(`/projects/${id}`)}
     >
-      <View className="flex-row items-center gap-3">
-        <Disc icon={FolderKanban} />
-        <View className="flex-1">
+      <View className={tight ? 'items-start gap-1' : 'flex-row items-center gap-3'}>
+        {!tight && <Disc icon={FolderKanban} />}
+        <View className={tight ? 'w-full' : 'flex-1'}>
           <Text variant="title" numberOfLines={2}>
             {name}
           </Text>

@@ -2,7 +2,6 @@ import type { Project } from '@diwan/contract/projects';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Tag } from '@/components/kit/Chip';
 import { Icon } from '@/components/kit/Icon';
 import { OptionRow } from '@/components/kit/OptionList';
 import { Sheet } from '@/components/kit/Sheet';
@@ -10,14 +9,22 @@ import { Tap } from '@/components/kit/Tap';
 import { Text } from '@/components/kit/Text';
 import { useStatusChange } from '@/hooks/projects/useProjectDetail';
 import { t } from '@/locales';
-import { statusChoices, statusLabel, statusTones } from './status';
+import { statusChoices, statusLabel } from './status';
 
 /** The status on the overview's card, which a manager changes in place. */
 export function StatusControl({ project }: { project: Project }): ReactElement {
   const [choosing, setChoosing] = useState(false);
   const changeTo = useStatusChange(project);
   const status = statusLabel(project.status);
-  if (!project.can.edit) return <Tag tone={statusTones[project.status]} label={status} />;
+  const face = (
+    <View className="min-h-[30px] flex-row items-center gap-1.5 rounded-control border border-on-primary-container px-3">
+      <Text variant="note" color="onPrimaryContainer">
+        {status}
+      </Text>
+      {project.can.edit && <Icon icon={ChevronDown} size={14} color="onPrimaryContainer" />}
+    </View>
+  );
+  if (!project.can.edit) return face;
   return (
     <>
       <Tap
@@ -25,12 +32,7 @@ export function StatusControl({ project }: { project: Project }): ReactElement {
         onPress={() => setChoosing(true)}
         className="justify-center"
       >
-        <View className="min-h-[30px] flex-row items-center gap-1.5 rounded-control border border-on-primary-container px-3">
-          <Text variant="note" color="onPrimaryContainer">
-            {status}
-          </Text>
-          <Icon icon={ChevronDown} size={14} color="onPrimaryContainer" />
-        </View>
+        {face}
       </Tap>
       {choosing && (
         <Sheet title={t('projects.status')} onClose={() => setChoosing(false)}>

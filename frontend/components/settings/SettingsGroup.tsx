@@ -1,6 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '@/components/kit/Card';
+import { ChipGroup } from '@/components/kit/Chip';
 import { Text } from '@/components/kit/Text';
 
 interface SettingsGroupProps extends PropsWithChildren {
@@ -16,13 +17,13 @@ export function SettingsGroup({ title, hint, choice, children }: SettingsGroupPr
       <Text role="heading" aria-level={2} variant="section" color="primary">
         {title}
       </Text>
-      <View
-        role={choice ? 'radiogroup' : 'group'}
-        aria-label={title}
-        className={choice ? 'flex-row flex-wrap gap-x-2' : '-mx-1'}
-      >
-        {children}
-      </View>
+      {choice ? (
+        <ChipGroup label={title}>{children}</ChipGroup>
+      ) : (
+        <View role="group" aria-label={title} className="-mx-1">
+          {children}
+        </View>
+      )}
       {hint ? (
         <Text variant="note" color="onSurfaceVariant">
           {hint}

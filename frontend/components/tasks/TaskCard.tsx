@@ -14,6 +14,7 @@ import { Button } from '@/components/kit/Button';
 import { Card } from '@/components/kit/Card';
 import { Tag } from '@/components/kit/Chip';
 import { Prose } from '@/components/kit/Prose';
+import { RecordTitle } from '@/components/kit/RecordTitle';
 import { Tap } from '@/components/kit/Tap';
 import { Paragraph, Text } from '@/components/kit/Text';
 import { useRoom } from '@/components/kit/useRoom';
@@ -92,7 +93,12 @@ function StatusControl({ task }: { task: Task }): ReactElement | null {
       />
     );
   }
-  return task.status === 'open' ? <Tag tone="secondary" label={t('tasks.isOpen')} /> : null;
+  if (task.status === 'closed') return null;
+  return (
+    <View className="flex-row">
+      <Tag tone="secondary" label={t('tasks.isOpen')} />
+    </View>
+  );
 }
 
 function Summary({ task: { project, title, description } }: { task: Task }): ReactElement {
@@ -109,9 +115,7 @@ function Summary({ task: { project, title, description } }: { task: Task }): Rea
           </Text>
         </Tap>
       )}
-      <Text role="heading" aria-level={2} variant="headline" selectable>
-        {title}
-      </Text>
+      <RecordTitle title={title} />
       {description ? <Description text={description} /> : null}
     </View>
   );

@@ -3,8 +3,7 @@ import MessageSquare from 'lucide-react-native/icons/message-square';
 import { useEffect, useState, type ReactElement, type Ref } from 'react';
 import { FlatList, ScrollView, View } from 'react-native';
 import type { PagedList } from '@/components/kit/loadable';
-import { Spinner, Waiting } from '@/components/kit/Loaded';
-import { Notice } from '@/components/kit/Notice';
+import { ReloadFailure, Spinner, Waiting } from '@/components/kit/Loaded';
 import { Prompt } from '@/components/kit/Prompt';
 import { t } from '@/locales';
 import { ThreadEntry } from './ThreadEntry';
@@ -20,7 +19,7 @@ const readingPlace = { minIndexForVisible: 0, autoscrollToTopThreshold: 80 };
 
 /** Opens at the newest entry and pages back as it scrolls. */
 export function Thread({ thread, today, ref }: ThreadProps): ReactElement {
-  const { data, error, offline, hasMore, loadingMore, loadMore, reload } = thread;
+  const { data, error, offline, hasMore, loadingMore, loadMore } = thread;
   // The top can be reached during a reload; the older page then follows that reload.
   const [reached, setReached] = useState<string>();
   const oldest = data?.at(-1)?.id;
@@ -42,15 +41,7 @@ export function Thread({ thread, today, ref }: ThreadProps): ReactElement {
   }
   return (
     <View className="flex-1">
-      {error && !offline && (
-        <View className="px-3 py-1">
-          <Notice
-            tone="error"
-            message={error.message}
-            action={{ label: t('common.retry'), onPress: () => void reload() }}
-          />
-        </View>
-      )}
+      <ReloadFailure {...thread} />
       <FlatList
         ref={ref}
         inverted

@@ -6,6 +6,7 @@ import { ChoiceField } from '@/components/kit/fields/ChoiceField';
 import { SwitchField } from '@/components/kit/fields/SwitchField';
 import { TextField } from '@/components/kit/fields/TextField';
 import { FormScreen } from '@/components/kit/FormScreen';
+import { Text } from '@/components/kit/Text';
 import { useInvitationForm } from '@/hooks/users/useInvitationForm';
 import { useUserEditor } from '@/hooks/users/useUserEditor';
 import { t } from '@/locales';
@@ -34,11 +35,14 @@ export function UserEditor({ user }: { user: User }): ReactElement {
   } = useUserEditor(user);
   return (
     <FormScreen title={t('users.person')} actions={actions}>
+      <Text selectable variant="title" className="px-1">
+        {user.email}
+      </Text>
       <TextField
         control={control}
         name="name"
         label={t('users.name')}
-        hint={user.email}
+
         limit={limits.title}
       />
       <ChoiceField control={control} name="role" label={t('users.role')} choices={roleChoices()} />

@@ -10,7 +10,20 @@ export type { PeopleFilters };
 export function useProjectOptions(): OptionSource {
   const [q, onSearch] = useSearch();
   const list = useProjects({ q });
-  return { onSearch, list };
+  const data = useMemo(
+    () =>
+      list.data?.map(({ id, name, status }) => ({
+        id,
+        name,
+        note: status === 'active' ? undefined : t(`projects.statuses.${status}`),
+      })),
+    [list.data],
+  );
+  return {
+    onSearch,
+    list: { ...list, data },
+    emptyMessage: t(q ? 'common.nothingFound' : 'projects.none'),
+  };
 }
 
 /** A project of which only the id is at hand, as from a link or a filter. */
@@ -29,5 +42,9 @@ export function usePeopleOptions(filters: PeopleFilters): OptionSource {
       })),
     [list.data],
   );
-  return { onSearch, list: { ...list, data } };
+  return {
+    onSearch,
+    list: { ...list, data },
+    emptyMessage: t(q ? 'common.nothingFound' : 'common.nobodyToChoose'),
+  };
 }

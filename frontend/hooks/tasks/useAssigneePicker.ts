@@ -37,6 +37,7 @@ export function useAssigneePicker(
 
   return {
     chosenIds,
+    several: true,
     onToggle: (person) => void choose(person),
     among: {
       active: true,

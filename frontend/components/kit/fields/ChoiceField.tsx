@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
-import { ChoiceChips, type Choice } from '../Chip';
+import { ChipGroup, ChoiceChips, type Choice } from '../Chip';
 import { Text } from '../Text';
 import { FieldFrame, type FieldProps } from './field';
 
@@ -18,13 +17,13 @@ export function ChoiceField<Values extends FieldValues>({
 }: ChoiceFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame error={fieldState.error?.message} hint={hint}>
+    <FieldFrame error={fieldState.error?.message} hint={hint} focusRef={field.ref}>
       <Text variant="note" color="onSurfaceVariant" className="px-1">
         {label}
       </Text>
-      <View role="radiogroup" aria-label={label} className="flex-row flex-wrap gap-x-2">
+      <ChipGroup label={label}>
         <ChoiceChips choices={choices} value={field.value} onChange={field.onChange} />
-      </View>
+      </ChipGroup>
     </FieldFrame>
   );
 }

@@ -13,7 +13,7 @@ export function ClearButton({
   onPress: () => void;
 }): ReactElement {
   return (
-    <View className="absolute end-1 top-1.5 z-10">
+    <View className="absolute end-1 top-[9px] z-10">
       <IconButton
         icon={X}
         size={18}

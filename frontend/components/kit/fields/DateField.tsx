@@ -1,10 +1,10 @@
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
-import { View } from 'react-native';
 import { DateTrigger } from '@/device/DateTrigger';
+import { t } from '@/locales';
 import { weekdayDate } from '@/locales/format';
-import { ChoiceChips, type Choice } from '../Chip';
+import { ChipGroup, ChoiceChips, type Choice } from '../Chip';
 import { ClearButton } from './ClearButton';
 import { FieldFace, FieldFrame, type FieldProps } from './field';
 
@@ -27,7 +27,7 @@ export function DateField<Values extends FieldValues>({
   const day = (field.value as string | undefined) ?? null;
   const clearable = optional && day !== null;
   return (
-    <FieldFrame error={fieldState.error?.message} hint={hint}>
+    <FieldFrame error={fieldState.error?.message} hint={hint} focusRef={field.ref}>
       <DateTrigger label={label} value={day} onPick={field.onChange}>
         <FieldFace
           label={label}
@@ -38,9 +38,9 @@ export function DateField<Values extends FieldValues>({
       </DateTrigger>
       {clearable && <ClearButton name={label} onPress={() => field.onChange(null)} />}
       {shortcuts && (
-        <View className="flex-row flex-wrap gap-x-2">
+        <ChipGroup label={t('common.quickDates')}>
           <ChoiceChips choices={shortcuts} value={day} onChange={field.onChange} />
-        </View>
+        </ChipGroup>
       )}
     </FieldFrame>
   );

@@ -6,6 +6,7 @@ import { useController, type FieldValues } from 'react-hook-form';
 import { View } from 'react-native';
 import { DateTrigger } from '@/device/DateTrigger';
 import { weekdayDate } from '@/locales/format';
+import { useRoom } from '../useRoom';
 import { FieldFace, FieldFrame, type FieldProps } from './field';
 
 type DateTimeFieldProps<Values extends FieldValues> = FieldProps<Values> & { timeLabel: string };
@@ -29,14 +30,14 @@ export function DateTimeField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame error={fieldState.error?.message} hint={hint}>
+    <FieldFrame error={fieldState.error?.message} hint={hint} focusRef={field.ref}>
       <View className="flex-row flex-wrap gap-3">
         <View className="grow-[2] basis-44">
           <DateTrigger label={label} value={day} onPick={(picked) => pick(`${picked}T${time}`)}>
             <FieldFace label={label} value={weekdayDate(day)} icon={Calendar} invalid={invalid} />
           </DateTrigger>
         </View>
-        <View className="grow basis-32">
+        <View className={useRoom().narrow ? 'w-full' : 'grow basis-32'}>
           <DateTrigger
             mode="time"
             label={timeLabel}

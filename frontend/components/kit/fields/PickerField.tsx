@@ -49,11 +49,15 @@ export function PickerField<Values extends FieldValues>({
   }
 
   return (
-    <FieldFrame error={fieldState.error?.message} hint={hint}>
-      <Tap onPress={() => setOpen(true)}>
+    <FieldFrame error={fieldState.error?.message} hint={hint} focusRef={field.ref}>
+      <Tap aria-label={several ? label : undefined} onPress={() => setOpen(true)}>
         <FieldFace
           label={label}
-          value={single?.name}
+          value={
+            several && chosen.length > 0
+              ? t('common.chosen', { number: chosen.length })
+              : single?.name
+          }
           icon={single ? undefined : ChevronDown}
           invalid={fieldState.invalid}
         />
@@ -75,7 +79,7 @@ export function PickerField<Values extends FieldValues>({
       )}
       {open && (
         <Sheet tall title={label} onClose={() => setOpen(false)}>
-          {picker({ chosenIds, onToggle })}
+          {picker({ chosenIds, several, onToggle })}
         </Sheet>
       )}
     </FieldFrame>

@@ -14,7 +14,7 @@ export function SwitchField<Values extends FieldValues>({
 }: SwitchFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return (
-    <FieldFrame error={fieldState.error?.message} hint={hint}>
+    <FieldFrame error={fieldState.error?.message} hint={hint} focusRef={field.ref}>
       <Toggle
         label={label}
         on={Boolean(field.value)}

@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { Icon } from '../Icon';
 import { Text } from '../Text';
 import { useAnnouncement } from '../useAnnouncement';
+import { useRevealed, type FocusRef } from './reveal';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values, unknown, FieldValues>;
@@ -19,13 +20,21 @@ interface FieldFrameProps extends PropsWithChildren {
   error?: string;
   hint?: string;
   counter?: string;
+  /** The form's handle on a field that has no input of its own. */
+  focusRef?: FocusRef;
 }
 
 /** A field with its error or hint, and its counter, below it. */
-export function FieldFrame({ error, hint, counter, children }: FieldFrameProps): ReactElement {
+export function FieldFrame({
+  error,
+  hint,
+  counter,
+  focusRef,
+  children,
+}: FieldFrameProps): ReactElement {
   useAnnouncement(error);
   return (
-    <View>
+    <View ref={useRevealed(focusRef)}>
       {children}
       {(error ?? hint ?? counter) !== undefined && (
         <View className="flex-row gap-3 px-1 pt-1">
@@ -34,7 +43,7 @@ export function FieldFrame({ error, hint, counter, children }: FieldFrameProps):
             role={error ? 'alert' : undefined}
             aria-live="polite"
             color={error ? 'error' : 'onSurfaceVariant'}
-            className="flex-1"
+            className="min-w-0 flex-1"
           >
             {error ?? hint}
           </Text>
@@ -60,16 +69,26 @@ export function FieldFace({ label, value, icon, invalid }: FieldFaceProps): Reac
   return (
     <View
       className={clsx(
-        'min-h-14 flex-row items-center gap-2 rounded-control bg-surface-container-high px-4 py-1',
+        'mt-1.5 min-h-[50px] flex-row items-center gap-2 rounded-control bg-surface-container-high px-4 py-2',
         invalid ? 'border-2 border-error' : 'border border-outline',
       )}
     >
-      <View className="flex-1">
-        <Text variant={value ? 'caption' : 'body'} color={labelColor}>
-          {label}
-        </Text>
-        {value ? <Text numberOfLines={2}>{value}</Text> : null}
-      </View>
+      {value ? (
+        <View className="absolute inset-x-3 -top-4 h-8 flex-row items-center">
+          <Text
+            variant="caption"
+            color={labelColor}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.5}
+            className="shrink rounded-control bg-surface-container-high px-1"
+          >
+            {label}
+          </Text>
+        </View>
+      ) : null}
+      <Text color={value ? 'onSurface' : labelColor} numberOfLines={2} className="flex-1">
+        {value ?? label}
+      </Text>
       <View className="w-5">{icon && <Icon icon={icon} />}</View>
     </View>
   );
