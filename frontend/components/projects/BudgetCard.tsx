@@ -48,7 +48,7 @@ export function BudgetCard({ project }: { project: Project }): ReactElement {
   const { over, percentage, bar } = spendingOf(budget, spent);
   return (
     // Red would glare on the accent colour.
-    <Card kind={over ? 'hero' : 'accent'} className="gap-3 px-5 py-4">
+    <Card kind={over ? 'plain' : 'accent'} className="gap-3 px-5 py-4">
       <View className={headLine}>
         <Amount
           large
