@@ -46,3 +46,12 @@ for (const [locale, name] of [
     await expect(page.getByRole('tab').nth(4)).toBeInViewport({ ratio: 0.99 });
   });
 }
+
+test("a project's tasks do not repeat its name", async ({ agency, open }) => {
+  const { manager } = agency;
+  const { id, name } = await agency.project();
+  await manager.create('/tasks', { title: 'Proofs', project_id: id, assignee_ids: [manager.id] });
+  const page = await open(manager, `/projects/${id}`);
+  await page.getByRole('tab', { name: 'Tasks' }).click();
+  await expect(page.getByRole('button', { name: /^Proofs/ })).not.toContainText(name);
+});

@@ -7,6 +7,7 @@ import X from 'lucide-react-native/icons/x';
 import { memo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { IconButton } from '@/components/kit/Button';
+import { DottedLine } from '@/components/kit/DottedLine';
 import { Icon } from '@/components/kit/Icon';
 import { Row } from '@/components/kit/Row';
 import { Text } from '@/components/kit/Text';
@@ -17,7 +18,7 @@ import { useRivalDecision } from '@/hooks/approvals/useRivalDecision';
 import { useTimeWaited } from '@/hooks/approvals/useTimeWaited';
 import { budgetEffect, titleOf } from '@/hooks/approvals/wording';
 import { t } from '@/locales';
-import { dotted, firstName } from '@/locales/format';
+import { firstName } from '@/locales/format';
 import { ApprovalSheet } from './ApprovalSheet';
 import { DecisionButtonRow } from './DecisionButtons';
 import { RejectSheet } from './RejectSheet';
@@ -28,12 +29,12 @@ function Standing({ approval }: { approval: Approval }): ReactElement {
   const time = useTimeWaited(approval.created_at, effect ? 'short' : 'long');
   if (!effect) {
     return (
-      <Text variant="note" color="onSurfaceVariant" numberOfLines={1}>
-        {dotted(
+      <DottedLine
+        parts={[
           t('approvals.waiting', { time }),
           approval.kind === 'meeting_item' && approval.meeting_title,
-        )}
-      </Text>
+        ]}
+      />
     );
   }
   return (
@@ -75,7 +76,6 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowPr
       <Row
         icon={narrow ? undefined : icons[approval.kind]}
         title={what}
-        note={dotted(firstName(approval.creator.name), approval.project?.name)}
         leaving={leaving}
         onPress={() => setSheet('details')}
         after={
@@ -96,6 +96,7 @@ export const ApprovalRow = memo(function ApprovalRow({ approval }: ApprovalRowPr
           </DecisionButtonRow>
         }
       >
+        <DottedLine parts={[firstName(approval.creator.name), approval.project?.name]} />
         <Standing approval={approval} />
       </Row>
       {sheet === 'details' && (

@@ -3,7 +3,7 @@ import { Controller } from 'react-hook-form';
 import { View } from 'react-native';
 import { AddButton } from '@/components/kit/AddButton';
 import { Button } from '@/components/kit/Button';
-import { ChoiceChips } from '@/components/kit/Chip';
+import { ChipGroup, ChoiceChips } from '@/components/kit/Chip';
 import { TextField } from '@/components/kit/fields/TextField';
 import { Notice } from '@/components/kit/Notice';
 import { Sheet } from '@/components/kit/Sheet';
@@ -40,11 +40,7 @@ export const QuickTask = memo(function QuickTask({
               hint={t('dashboard.quick.hint')}
               onSubmitEditing={add}
             />
-            <View
-              role="radiogroup"
-              aria-label={t('dashboard.quick.due')}
-              className="flex-row flex-wrap gap-x-2"
-            >
+            <ChipGroup label={t('dashboard.quick.due')}>
               <Controller
                 control={form.control}
                 name="due_date"
@@ -52,7 +48,7 @@ export const QuickTask = memo(function QuickTask({
                   <ChoiceChips choices={days} value={field.value} onChange={field.onChange} />
                 )}
               />
-            </View>
+            </ChipGroup>
             <Notice tone="error" message={failure} />
             <View className="flex-row flex-wrap gap-2">
               <View className="grow">

@@ -1,10 +1,8 @@
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { FlatList, RefreshControl, View, type FlatListProps } from 'react-native';
-import { t } from '@/locales';
+import { FlatList, RefreshControl, type FlatListProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 import type { PagedList } from './loadable';
-import { Spinner, Waiting } from './Loaded';
-import { Notice } from './Notice';
+import { ReloadFailure, Spinner, Waiting } from './Loaded';
 import { Prompt, type PromptProps } from './Prompt';
 
 interface RecordListProps<Item> extends Pick<
@@ -49,15 +47,7 @@ export function RecordList<Item extends { id: string }>(
 
   return (
     <>
-      {data && error && !offline && (
-        <View className="px-3 py-1">
-          <Notice
-            tone="error"
-            message={error.message}
-            action={{ label: t('common.retry'), onPress: () => void reload() }}
-          />
-        </View>
-      )}
+      <ReloadFailure {...list} />
       <FlatList
         {...rest}
         data={data}

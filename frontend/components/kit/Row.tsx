@@ -30,7 +30,7 @@ interface RowProps {
 
 const faded = { opacity: 0.4 };
 
-/** A disc, two lines and a trailing value. */
+/** A disc, two lines and a trailing value. At large text sizes the words get the whole width. */
 export function Row(props: RowProps): ReactElement {
   const {
     title,
@@ -51,7 +51,7 @@ export function Row(props: RowProps): ReactElement {
   const layout = 'flex-1 flex-row items-center gap-3 self-stretch py-2.5';
   const content = (
     <>
-      {icon ? <Disc icon={icon} /> : leading}
+      {!tight && (icon ? <Disc icon={icon} /> : leading)}
       <View className="flex-1">
         <View className="flex-row items-center gap-1.5">
           <Text variant="title" numberOfLines={tight ? 4 : 2} className="shrink">
@@ -65,8 +65,11 @@ export function Row(props: RowProps): ReactElement {
           </Text>
         ) : null}
         {children}
+        {tight && trailing ? (
+          <View className="flex-row flex-wrap items-center gap-x-3 pt-1">{trailing}</View>
+        ) : null}
       </View>
-      {trailing ? <View className="max-w-[45%] items-end gap-1">{trailing}</View> : null}
+      {!tight && trailing ? <View className="max-w-[45%] items-end gap-1">{trailing}</View> : null}
       {chevron && <Icon icon={ChevronRight} directional />}
     </>
   );

@@ -27,7 +27,13 @@ export function TaskList({ filters, header, empty }: TaskListProps): ReactElemen
         isGroup(item) ? (
           <SectionHeader {...dueSection(item.id)} />
         ) : (
-          <TaskRow task={item} today={today} actions={actions} withAssignees />
+          <TaskRow
+            task={item}
+            today={today}
+            actions={actions}
+            withAssignees
+            inProject={filters.project_id !== undefined}
+          />
         )
       }
     />

@@ -29,6 +29,8 @@ interface TaskRowProps {
   today: string;
   actions: TaskActions;
   withAssignees?: boolean;
+  /** The list is one project's, so the row need not name it. */
+  inProject?: boolean;
 }
 
 interface StatusCircleProps {
@@ -72,10 +74,13 @@ function Marks({ task }: { task: Task }): ReactElement {
   );
 }
 
-function Whereabouts({ task: { project, reply_count } }: { task: Task }): ReactElement {
+function Whereabouts({
+  task: { project, reply_count },
+  inProject,
+}: Pick<TaskRowProps, 'task' | 'inProject'>): ReactElement {
   return (
     <View className="flex-row items-center gap-1.5">
-      {project && (
+      {project && !inProject && (
         <Text variant="note" color="onSurfaceVariant" numberOfLines={1} className="shrink">
           {project.name}
         </Text>
@@ -112,7 +117,7 @@ function When({ task, today }: Pick<TaskRowProps, 'task' | 'today'>): ReactEleme
 
 /** A tap opens the task, its circle closes it, and a long press moves its due date. */
 export const TaskRow = memoByValue(function TaskRow(props: TaskRowProps): ReactElement {
-  const { task, today, actions, withAssignees } = props;
+  const { task, today, actions, withAssignees, inProject } = props;
   const [rescheduling, setRescheduling] = useState(false);
   const [leaving, leave] = useLeaving();
   const closed = task.status === 'closed';
@@ -142,7 +147,7 @@ export const TaskRow = memoByValue(function TaskRow(props: TaskRowProps): ReactE
         onPress={() => router.push(`/tasks/${task.id}`)}
         onLongPress={movable ? () => setRescheduling(true) : undefined}
       >
-        <Whereabouts task={task} />
+        <Whereabouts task={task} inProject={inProject} />
         {narrow && (
           <View className="flex-row flex-wrap items-center gap-x-2">
             {details}

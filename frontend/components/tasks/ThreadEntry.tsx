@@ -43,7 +43,7 @@ export const ThreadEntry = memoByValue(function ThreadEntry({
   return (
     <View role="article" className="flex-row items-start gap-2.5 px-4 py-1">
       <Avatar name={author.name} size={32} />
-      <View className="flex-1 gap-1 rounded-row bg-surface-container-lowest px-3 py-2">
+      <View className="flex-1 gap-1 rounded-row bg-bubble px-3 py-2">
         <View className="flex-row flex-wrap items-center gap-x-2">
           <Text variant="noteStrong" numberOfLines={1} className="shrink">
             {displayName(author)}
