@@ -7,12 +7,11 @@ import swagger from '@fastify/swagger';
 import swaggerUi from '@fastify/swagger-ui';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import { jsonSchemaTransform } from 'fastify-type-provider-zod';
-import helmet from 'helmet';
 import type * as z from 'zod';
 import { notFound } from '../refusal';
 import type { Settings } from '../settings';
 import { handleError, InvalidRequest } from './error-handler';
-import { securityHeaders } from './security-headers';
+import { addSecurityHeaders } from './security-headers';
 
 /** An action has no body, though some clients label it as JSON all the same. */
 function acceptEmptyJson(app: FastifyInstance): void {
@@ -56,11 +55,7 @@ export async function createApp(
   app.setErrorHandler(handleError);
   app.setNotFoundHandler(() => Promise.reject(notFound()));
 
-  // Fastify's plugin for it would read the options anew for every request.
-  const setHeaders = helmet(securityHeaders(settings));
-  app.addHook('onRequest', (request, reply, done) =>
-    setHeaders(request.raw, reply.raw, () => done()),
-  );
+  addSecurityHeaders(app, settings.publicUrl);
   // Any origin may call: the token is a header that a foreign page cannot obtain.
   await app.register(cors, { methods: ['GET', 'POST', 'PUT', 'PATCH'], maxAge: 7200 });
   await app.register(compress, { encodings: ['gzip'], globalDecompression: false });

@@ -1,9 +1,9 @@
-import type { HelmetOptions } from 'helmet';
-import type { Settings } from '../settings';
+import type { FastifyInstance } from 'fastify';
+import helmet, { type HelmetOptions } from 'helmet';
 
 const self = "'self'";
 
-export function securityHeaders({ publicUrl }: Settings): HelmetOptions {
+function optionsFor(publicUrl: string): HelmetOptions {
   const overTls = publicUrl.startsWith('https:');
   return {
     contentSecurityPolicy: {
@@ -29,4 +29,12 @@ export function securityHeaders({ publicUrl }: Settings): HelmetOptions {
     // Other hosts under the agency's domain are not ours to bind to TLS.
     strictTransportSecurity: overTls && { includeSubDomains: false },
   };
+}
+
+/** Fastify's own plugin would read the options anew for every request. */
+export function addSecurityHeaders(app: FastifyInstance, publicUrl: string): void {
+  const setHeaders = helmet(optionsFor(publicUrl));
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
 }
