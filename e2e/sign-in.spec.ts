@@ -5,6 +5,12 @@ const tab = (page, name) => page.getByRole('tab', { name, exact: true });
 
 const stored = (page) => page.evaluate(() => JSON.stringify(localStorage));
 
+/** A live connection reloads everything once it is ready, at a moment that a test cannot foresee. */
+async function restartWithoutLive(page) {
+  await page.routeWebSocket('**/events', () => undefined);
+  await page.reload();
+}
+
 test('a wrong code is refused by name, and Arabic digits sign in', async ({ open }) => {
   const page = await open();
   await page.getByLabel('Email').fill('staff@example');
@@ -28,7 +34,7 @@ test('a 401 returns to sign-in and wipes the cache', async ({ agency, open }) =>
 
   // An expiry sends no live event, so only a request can find it out.
   await agency.sql(`update sessions set last_used_at = now() - interval '31 days'`);
-  await page.getByRole('radio', { name: 'Planned' }).dispatchEvent('click');
+  await restartWithoutLive(page);
   await expect(button(page, 'Send me a code')).toBeVisible();
   await expect.poll(() => stored(page)).not.toMatch(/Coffee rebrand|diwan\.token/);
 });
@@ -39,6 +45,7 @@ test('a slow call shows a spinner, gives up after 15 s and offers a retry', asyn
 }) => {
   await agency.project([], { name: 'Coffee rebrand' });
   const page = await open(agency.manager, '/more');
+  await restartWithoutLive(page);
   // The browser times requests itself, beyond a fake clock's reach, so the limit is scaled down.
   await page.evaluate(() => {
     const { set } = Object.getOwnPropertyDescriptor(XMLHttpRequest.prototype, 'timeout');
