@@ -1,4 +1,4 @@
-import { readFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import { samplePdf, samplePng, upload } from '../backend/test/uploads';
 import { button, expect, shown, test } from './fixtures';
 
@@ -36,7 +36,10 @@ test('acceptance 9: a 30 MB file is rejected, and a 2 MB PDF uploads, lists and 
   page.on('request', (request) => requests.push(request));
   await expect(shown(page, 'No files yet.')).toBeVisible();
 
-  await pick(page, 'Upload files', pdf('huge.pdf', Buffer.alloc(30 * MB)));
+  // Playwright would take many seconds to pass this much to the page as a buffer.
+  const huge = test.info().outputPath('huge.pdf');
+  await writeFile(huge, Buffer.alloc(30 * MB));
+  await pick(page, 'Upload files', huge);
   await expect(shown(page, 'File too large (max 25 MB)')).toBeVisible();
   expect(requests.filter((request) => request.method() === 'POST')).toEqual([]);
   await button(page, 'Remove huge.pdf').click();
