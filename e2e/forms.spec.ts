@@ -108,3 +108,32 @@ test('a picker tells an empty list from a failed search, and its field counts th
   await button(page, 'Done').click();
   await expect(button(page, 'Assignees')).toContainText('2 chosen');
 });
+
+test('an earlier toast gives way to a sheet and to a failure', async ({ agency, open }) => {
+  const page = await open(agency.manager, '/tasks/new');
+  async function saveAnother() {
+    await page.getByLabel('Title').fill('Proofs');
+    await button(page, 'Save and add another').click();
+  }
+  await button(page, 'Assignees').click();
+  await page.getByRole('checkbox', { name: agency.staff.name }).click();
+  await button(page, 'Done').click();
+  // With the page's timers held, no toast leaves by itself.
+  await page.evaluate(() => {
+    const { setTimeout: later } = window;
+    window.setTimeout = (work, ms, ...rest) => (ms === 4000 ? 0 : later(work, ms, ...rest));
+  });
+
+  await saveAnother();
+  await expect(shown(page, 'Saved')).toBeVisible();
+  await button(page, 'Project').click();
+  await expect(shown(page, 'Saved')).toBeHidden();
+  await button(page, 'Done').click();
+
+  await saveAnother();
+  await expect(shown(page, 'Saved')).toBeVisible();
+  await page.context().setOffline(true);
+  await saveAnother();
+  await expect(shown(page, 'You are offline, so this was not sent.')).toBeVisible();
+  await expect(shown(page, 'Saved')).toBeHidden();
+});

@@ -1,4 +1,4 @@
-import { expect, shown, test } from './fixtures';
+import { button, expect, shown, test } from './fixtures';
 
 const small = { viewport: { width: 320, height: 640 } };
 
@@ -54,4 +54,20 @@ test("a project's tasks do not repeat its name", async ({ agency, open }) => {
   const page = await open(manager, `/projects/${id}`);
   await page.getByRole('tab', { name: 'Tasks' }).click();
   await expect(page.getByRole('button', { name: /^Proofs/ })).not.toContainText(name);
+});
+
+test('a question that quotes the other script keeps its own direction', async ({
+  agency,
+  open,
+}) => {
+  const { staff } = agency;
+  const { id } = await staff.create('/meetings', {
+    title: 'Review',
+    held_at: '2030-01-01T09:00:00Z',
+    participant_ids: [],
+  });
+  await staff.create(`/meetings/${id}/items`, { text: 'اعتماد الشعار' });
+  const page = await open(staff, `/meetings/${id}`);
+  await button(page, 'Approve').click();
+  await expect(shown(page, 'Only a manager can reverse this.')).toHaveCSS('direction', 'ltr');
 });

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { EntryPanel } from '@/components/entry/EntryPanel';
 import { Button } from '@/components/kit/Button';
 import { TextField } from '@/components/kit/fields/TextField';
-import { Notice } from '@/components/kit/Notice';
+import { Failure } from '@/components/kit/Notice';
 import { Text } from '@/components/kit/Text';
 import { useCodeEntry } from '@/hooks/entry/useCodeEntry';
 import { t } from '@/locales';
@@ -22,7 +22,7 @@ export default function CodeScreen(): ReactElement {
         autoFocus
         onSubmitEditing={verify}
       />
-      <Notice tone="error" message={failure} />
+      <Failure message={failure} />
       <Button label={t('entry.verify')} busy={busy} onPress={verify} />
       <Button kind="text" label={t('entry.resend')} onPress={resend} />
       <Button

@@ -3,7 +3,7 @@ import { DemoAccounts } from '@/components/entry/DemoAccounts';
 import { EntryPanel } from '@/components/entry/EntryPanel';
 import { Button } from '@/components/kit/Button';
 import { TextField } from '@/components/kit/fields/TextField';
-import { Notice } from '@/components/kit/Notice';
+import { Failure } from '@/components/kit/Notice';
 import { useSignIn } from '@/hooks/entry/useSignIn';
 import { t } from '@/locales';
 
@@ -18,7 +18,7 @@ export default function SignInScreen(): ReactElement {
         kind="email"
         onSubmitEditing={sendCode}
       />
-      <Notice tone="error" message={failure} />
+      <Failure message={failure} />
       <Button label={t('entry.sendCode')} busy={busy} onPress={sendCode} />
       {enterAs && <DemoAccounts onPick={enterAs} />}
     </EntryPanel>

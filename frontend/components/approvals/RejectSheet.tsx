@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '@/components/kit/Button';
 import { TextField } from '@/components/kit/fields/TextField';
-import { Notice } from '@/components/kit/Notice';
+import { Failure } from '@/components/kit/Notice';
 import { Sheet } from '@/components/kit/Sheet';
 import { Paragraph } from '@/components/kit/Text';
 import { useRejection } from '@/hooks/approvals/useRejection';
@@ -27,7 +27,7 @@ function RejectForm({ record, onClose }: RejectSheetProps): ReactElement {
         label={t('approvals.optionalReason')}
         hint={record.can.undo ? undefined : t('approvals.final')}
       />
-      <Notice tone="error" message={failure} />
+      <Failure message={failure} />
       <Button kind="danger" label={t('approvals.reject')} onPress={reject} />
     </View>
   );

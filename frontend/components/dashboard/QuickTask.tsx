@@ -5,7 +5,7 @@ import { AddButton } from '@/components/kit/AddButton';
 import { Button } from '@/components/kit/Button';
 import { ChipGroup, ChoiceChips } from '@/components/kit/Chip';
 import { TextField } from '@/components/kit/fields/TextField';
-import { Notice } from '@/components/kit/Notice';
+import { Failure } from '@/components/kit/Notice';
 import { Sheet } from '@/components/kit/Sheet';
 import { useQuickTask } from '@/hooks/dashboard/useQuickTask';
 import { t } from '@/locales';
@@ -49,7 +49,7 @@ export const QuickTask = memo(function QuickTask({
                 )}
               />
             </ChipGroup>
-            <Notice tone="error" message={failure} />
+            <Failure message={failure} />
             <View className="flex-row flex-wrap gap-2">
               <View className="grow">
                 <Button kind="outlined" label={t('dashboard.quick.more')} onPress={expand} />

@@ -44,7 +44,12 @@ export function QuestionDialog(): ReactElement | null {
             <Text role="heading" variant="headline">
               {title}
             </Text>
-            {message ? <Text color="onSurfaceVariant">{message}</Text> : null}
+            {/* Each line takes its own direction, as one may quote a person. */}
+            {message?.split(/\n+/).map((line, index) => (
+              <Text key={index} color="onSurfaceVariant">
+                {line}
+              </Text>
+            ))}
           </ScrollView>
           <View className="flex-row flex-wrap justify-end gap-2">
             <Button kind="text" label={cancelLabel} onPress={() => answer(false)} />

@@ -3,7 +3,7 @@ import { ScrollView, View } from 'react-native';
 import { t } from '@/locales';
 import { Button } from './Button';
 import { RevealContext } from './fields/reveal';
-import { Notice } from './Notice';
+import { Failure } from './Notice';
 import { Screen } from './Screen';
 import { useRoom } from './useRoom';
 
@@ -65,7 +65,7 @@ export function FormScreen({
         </View>
       </ScrollView>
       <View className="gap-2 px-4 py-3">
-        <Notice tone="error" message={failure} />
+        <Failure message={failure} />
         <View className="flex-row flex-wrap gap-2">
           {!tight && another}
           <View className="grow">

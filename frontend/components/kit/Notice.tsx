@@ -5,6 +5,7 @@ import { Button, type Action } from './Button';
 import { Text } from './Text';
 import { tones, type Tone } from './tones';
 import { useAnnouncement } from './useAnnouncement';
+import { useToastCleared } from './useToastCleared';
 
 interface NoticeProps {
   /** Without one, nothing shows. */
@@ -29,4 +30,10 @@ export function Notice({ message, tone = 'secondary', action }: NoticeProps): Re
       {action && <Button kind="text" color={ink} {...action} />}
     </View>
   );
+}
+
+/** Why what the person just tried has failed. */
+export function Failure({ message }: { message: string | undefined }): ReactElement {
+  useToastCleared(message);
+  return <Notice tone="error" message={message} />;
 }

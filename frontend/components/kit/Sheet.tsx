@@ -8,6 +8,7 @@ import { t } from '@/locales';
 import { Button, IconButton } from './Button';
 import { Text } from './Text';
 import { useBottomInset } from './useKeyboardShown';
+import { useToastCleared } from './useToastCleared';
 
 interface SheetProps extends PropsWithChildren {
   title: string;
@@ -24,6 +25,7 @@ export function Sheet({ title, onClose, tall, children }: SheetProps): ReactElem
   const { top } = useSafeAreaInsets();
   const bottom = useBottomInset();
   useEffect(() => Keyboard.dismiss(), []);
+  useToastCleared(true);
   return (
     <Portal>
       <Modal

@@ -6,7 +6,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import QRCode from 'react-native-qrcode-svg';
 import { Button } from '@/components/kit/Button';
-import { Notice } from '@/components/kit/Notice';
+import { Failure, Notice } from '@/components/kit/Notice';
 import { Text } from '@/components/kit/Text';
 import { useLinkCopy, useSmsForm } from '@/hooks/payments/useShareSheet';
 import { t } from '@/locales';
@@ -18,7 +18,7 @@ function SmsForm({ link }: { link: PaymentLink }): ReactElement {
   return (
     <>
       <MobileField control={control} name="customer_mobile" label={t('payments.mobile')} />
-      <Notice tone="error" message={failure} />
+      <Failure message={failure} />
       <Notice message={!failure && note} />
       <Button
         icon={MessageSquareText}

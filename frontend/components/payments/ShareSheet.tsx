@@ -12,6 +12,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconButton } from '@/components/kit/Button';
 import { Text } from '@/components/kit/Text';
+import { useToastCleared } from '@/components/kit/useToastCleared';
 import { t } from '@/locales';
 import { ShareOptions } from './ShareOptions';
 
@@ -45,6 +46,7 @@ export function ShareSheet({ link, onClosed }: ShareSheetProps): ReactElement {
   const sheet = useRef<BottomSheet>(null);
   const content = useRef<BottomSheetScrollViewMethods>(null);
   const { top, bottom } = useSafeAreaInsets();
+  useToastCleared(true);
 
   useEffect(() => {
     if (Platform.OS !== 'android') return undefined;

@@ -9,7 +9,7 @@ import { AttachButton } from '@/components/files/AttachButton';
 import { UploadTray } from '@/components/files/UploadTray';
 import { IconButton } from '@/components/kit/Button';
 import { Icon } from '@/components/kit/Icon';
-import { Notice } from '@/components/kit/Notice';
+import { Failure } from '@/components/kit/Notice';
 import { inputScript, Text } from '@/components/kit/Text';
 import { useRoom } from '@/components/kit/useRoom';
 import { direction } from '@/device/direction';
@@ -50,7 +50,7 @@ export function ReplyBox({ task, onSent }: { task: Task; onSent: () => void }): 
   const { primary } = usePalette();
   return (
     <View className="gap-2 bg-surface-container px-3 py-2">
-      <Notice tone="error" message={box.failure} />
+      <Failure message={box.failure} />
       <UploadTray uploads={box.uploads} />
       {box.clientReads && (
         <View className="flex-row items-center gap-1.5 px-1">
