@@ -11,6 +11,7 @@ export const useToastShown = create<boolean>(() => false);
 
 let waitingNews: (() => void) | undefined;
 let answering = false;
+let dueAnswer: (() => void) | undefined;
 
 function show(message: string, action?: ToastAction): void {
   Toast.show({
@@ -31,8 +32,12 @@ function show(message: string, action?: ToastAction): void {
 /** Answers something that the person has just done. */
 export function toast(message: string, action?: ToastAction): void {
   answering = action !== undefined;
+  dueAnswer = () => {
+    dueAnswer = undefined;
+    show(message, action);
+  };
   // What was done shows first.
-  afterPaint(() => show(message, action));
+  afterPaint(() => dueAnswer?.());
 }
 
 /** Tells of something that happened elsewhere. It waits for an Undo, and never takes its place. */
@@ -44,7 +49,11 @@ export function newsToast(message: string, action?: ToastAction): void {
   if (!answering) waitingNews();
 }
 
-export const dismissToast = (): void => Toast.hide();
+export function dismissToast(): void {
+  dueAnswer = undefined;
+  answering = false;
+  Toast.hide();
+}
 
 /** At sign-out, so that the next person reads none of it. */
 export function clearToasts(): void {

@@ -11,7 +11,6 @@ import { useCancelPaymentLink, useCreatePaymentLink } from '@/data/payment-links
 import { blankMobile } from '@/forms/mobile';
 import { useCreation } from '@/forms/useCreation';
 import { useRecordForm, type RecordForm } from '@/forms/useRecordForm';
-import { dismissToast } from '@/stores/toasts';
 
 export function useLinkForm(): RecordForm<TypedPaymentLink, NewPaymentLink> {
   const create = useCreatePaymentLink();
@@ -35,10 +34,6 @@ export function useLinkForm(): RecordForm<TypedPaymentLink, NewPaymentLink> {
       expires_in_days: String(usualExpiryDays),
     },
     save,
-    onSaved({ id }) {
-      // "Saved" would cover the Share sheet's buttons.
-      dismissToast();
-      router.replace(`/payment-links/${id}?share=1`);
-    },
+    onSaved: ({ id }) => router.replace(`/payment-links/${id}?share=1`),
   });
 }
