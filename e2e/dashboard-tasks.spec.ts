@@ -160,6 +160,7 @@ test('out of sight it takes no keys and loads nothing, and comes back where it w
   for (let index = 0; index < 45; index++) await assign(staff, staff, `Task ${index}.`);
   const page = await open(staff);
   await expectGroups(page, { 'No date': 45 });
+  await expect(circle(page, 'Task 19.')).toBeAttached();
   await dashboard(page).evaluate((list) => list.scrollBy(0, 100));
   const listed = [];
   page.on('request', (request) => request.url().includes('/tasks?') && listed.push(request.url()));

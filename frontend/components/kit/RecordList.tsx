@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { FlatList, RefreshControl, type FlatListProps } from 'react-native';
 import { usePalette } from '@/theme/usePalette';
 import type { PagedList } from './loadable';
@@ -28,6 +28,8 @@ export function RecordList<Item extends { id: string }>(
   const [pulled, setPulled] = useState(false);
   // The end can be reached during a reload; the next page then follows that reload.
   const [endReachedAt, setEndReachedAt] = useState<number>();
+  // In a browser a list that is out of sight has no height, and would seem to be at its end.
+  const hidden = useRef(false);
   const atEnd = data?.length === 0 || endReachedAt === data?.length;
   const wantsMore = hasMore && atEnd && !loadingMore && !error && !offline;
   useEffect(() => {
@@ -58,7 +60,8 @@ export function RecordList<Item extends { id: string }>(
         removeClippedSubviews={false}
         initialNumToRender={header ? 8 : 12}
         windowSize={7}
-        onEndReached={() => setEndReachedAt(data?.length)}
+        onContentSizeChange={(_width, height) => (hidden.current = height === 0)}
+        onEndReached={() => hidden.current || setEndReachedAt(data?.length)}
         onEndReachedThreshold={1}
         keyboardShouldPersistTaps="handled"
         keyboardDismissMode="on-drag"
