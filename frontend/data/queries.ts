@@ -9,7 +9,7 @@ import {
 } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import type { Loadable, PagedList } from '@/components/kit/loadable';
-import { afterPaint } from '@/device/paint';
+import { firstScreenDrawn } from '@/device/paint';
 import type { Topic } from './changes';
 import { useInSight } from './useInSight';
 import { failedWith } from './call-error';
@@ -31,9 +31,6 @@ type ReadOptions<Data> = Pick<
   UseQueryOptions<Data, Error, Data, Key>,
   'enabled' | 'meta' | 'placeholderData'
 >;
-
-/** The first screen is drawn from the cache before the HTTP client and the schemas even load. */
-const firstScreenDrawn = new Promise(afterPaint);
 
 // A screen that is out of sight stops listening, and catches up when it is shown again.
 

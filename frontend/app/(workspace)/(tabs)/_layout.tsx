@@ -5,13 +5,14 @@ import Gauge from 'lucide-react-native/icons/gauge';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import Menu from 'lucide-react-native/icons/menu';
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import { enableScreens } from 'react-native-screens';
 import { tabOptions, useTabBarOptions } from '@/components/kit/tab-bar';
 import { useAlertBadge } from '@/hooks/alerts/useAlertFeed';
 import { t } from '@/locales';
 
 // A browser would otherwise keep drawing the other tabs, and let the keyboard reach them.
-enableScreens();
+if (Platform.OS === 'web') enableScreens();
 
 export default function TabsLayout(): ReactElement {
   const badge = useAlertBadge();
