@@ -1,7 +1,7 @@
 import type { PropsWithChildren, ReactElement } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import Toast, { type ToastConfig, type ToastConfigParams } from 'react-native-toast-message';
 import { t } from '@/locales';
 import { useConnection } from '@/stores/connection';
 import { dismissToast, type ToastAction } from '@/stores/toasts';
@@ -43,7 +43,8 @@ function Snack({
   );
 }
 
-const toastKinds = { snack: Snack };
+// The library calls these as plain functions, in which hooks must not run.
+const toastKinds: ToastConfig = { snack: (params) => <Snack {...params} /> };
 
 /** The app as a centred column that stays above the keyboard, with its toasts. */
 export function Frame({ children }: PropsWithChildren): ReactElement {
