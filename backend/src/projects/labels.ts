@@ -10,7 +10,7 @@ import { projects } from './tables';
 /** A value of the project that a record points at, or null if the viewer may not see it. */
 export const ofProject = <Value>(
   viewer: Viewer,
-  id: Column,
+  id: Column | string,
   value: SQL<Value>,
 ): SQL<Value | null> =>
   // In the lookup's own condition, the viewer's projects would be sorted anew for every row.
@@ -20,7 +20,7 @@ export const ofProject = <Value>(
     eq(projects.id, id),
   );
 
-export const projectLabel = (viewer: Viewer, id: Column): SQL<ProjectLabel | null> =>
+export const projectLabel = (viewer: Viewer, id: Column | string): SQL<ProjectLabel | null> =>
   ofProject(viewer, id, json(columns(projects, 'id', 'name')));
 
 /** Checks a request's `project_id`. */
